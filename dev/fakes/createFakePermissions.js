@@ -1,0 +1,33 @@
+import {Access} from './faultInjector';
+
+export function createFakePermissions({injector}) {
+  let cameraStatus = 'granted';
+  let promptAnswer = 'denied';
+  let openSettingsCount = 0;
+
+  const define = (name, implementation) =>
+    injector.defineOperation(
+      `permissions.${name}`,
+      Access.READ,
+      implementation,
+    );
+
+  return {
+    checkCamera: define('checkCamera', () => cameraStatus),
+    requestCamera: define('requestCamera', () => {
+      if (cameraStatus === 'denied') {
+        cameraStatus = promptAnswer;
+      }
+      return cameraStatus;
+    }),
+    openSettings: define('openSettings', () => {
+      openSettingsCount += 1;
+    }),
+    /** While `status` is `denied`, a request changes it to `afterRequest`. */
+    setCameraStatus(status, {afterRequest = status} = {}) {
+      cameraStatus = status;
+      promptAnswer = afterRequest;
+    },
+    getOpenSettingsCount: () => openSettingsCount,
+  };
+}
