@@ -20,12 +20,7 @@ export const drawCloth = (color, scale = 1) =>
         fill,
       ),
     ),
-    drawStroke(
-      'M-17 2Q-10-6 6-8M-8 3Q4-4 17-3M14 1L7-1',
-      '#000000',
-      0.9,
-      0.17,
-    ),
+    drawStroke('M-17 2Q-10-6 6-8M-8 3Q4-4 17-3M14 1L7-1', '#000000', 0.9, 0.17),
   );
 
 export const drawMug = color => [
