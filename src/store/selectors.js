@@ -1,0 +1,11 @@
+export const selectBusinessProfile = state => state.businessProfile;
+export const selectEntitlement = state => state.entitlement;
+export const selectAppSettings = state => state.appSettings;
+export const selectStorageStatus = state => state.storageStatus;
+
+export const selectJob = (state, jobId) => state.jobs[jobId];
+export const selectClient = (state, clientId) => state.clients[clientId];
+export const selectProperty = (state, propertyId) =>
+  state.properties[propertyId];
+export const selectAnnotation = (state, photoUri) =>
+  state.annotations[photoUri];
