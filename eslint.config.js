@@ -35,7 +35,7 @@ const PROPERTIES_MISSING_FROM_HERMES = [
   {object: 'Object', property: 'groupBy'},
 ].map(entry => ({...entry, message: 'Unavailable on Hermes.'}));
 
-const USER_INTERFACE = ['screens', 'navigation', 'hooks', 'components'];
+const USER_INTERFACE = ['app', 'screens', 'navigation', 'hooks', 'components'];
 
 /** For each directory of src/, the directories that it must not import. */
 const FORBIDDEN_DIRECTORIES = {

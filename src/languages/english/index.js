@@ -1,4 +1,5 @@
 import {common, dates, errors, limits, validation} from './common';
+import {home} from './home';
 import {recovery, storage} from './storage';
 import {starterContent} from './starterContent';
 
@@ -6,6 +7,7 @@ export const english = {
   common,
   dates,
   errors,
+  home,
   limits,
   recovery,
   starterContent,

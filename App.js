@@ -1,0 +1,45 @@
+import './src/languages/i18n';
+
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+
+import {ErrorBoundary} from './src/app/ErrorBoundary';
+import {LibraryLifecycle} from './src/app/LibraryLifecycle';
+import {LibraryProvider} from './src/app/LibraryProvider';
+import {StorageBanner} from './src/app/StorageBanner';
+import {SheetProvider} from './src/components/sheets/SheetProvider';
+import {ToastHost} from './src/components/toast';
+import {ServicesContext} from './src/hooks/useServices';
+import {AppNavigator} from './src/navigation/AppNavigator';
+import {colors} from './src/theme';
+
+/**
+ * @param props.services See docs/services.md.
+ * @param [props.navigationRef] Receives the navigation container.
+ */
+export function App({services, navigationRef}) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle="light-content" />
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <LibraryProvider>
+            <LibraryLifecycle />
+            <ErrorBoundary>
+              <SheetProvider>
+                <AppNavigator ref={navigationRef} />
+                <StorageBanner />
+              </SheetProvider>
+            </ErrorBoundary>
+          </LibraryProvider>
+        </ServicesContext>
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: {flex: 1, backgroundColor: colors.background},
+});

@@ -1,0 +1,74 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {spacing} from '../theme';
+import {splitIntoBatches} from '../utils/collections';
+import {SectionHeader} from './SectionHeader';
+import {useLayout} from './useLayout';
+
+const NO_POSITION_ANCHOR = {disabled: true};
+
+function toRows({groups, columnCount, getItemKey}) {
+  return groups.flatMap(({title, items}) => [
+    ...(title ? [{key: `header:${title}`, title}] : []),
+    ...splitIntoBatches(items, columnCount).map(rowItems => ({
+      key: `items:${getItemKey(rowItems[0])}`,
+      items: rowItems,
+    })),
+  ]);
+}
+
+/**
+ * A recycling list of cards under headings, with more columns on a tablet.
+ * Other props go to `FlashList`.
+ * @param {{title?: string, items: any[]}[]} props.groups
+ * @param {(item: any) => string} props.getItemKey Must keep its identity between renders.
+ */
+export function GroupedList({groups, getItemKey, renderItem, ...listProps}) {
+  const {columnCount} = useLayout();
+  const insets = useSafeAreaInsets();
+  const rows = useMemo(
+    () => toRows({groups, columnCount, getItemKey}),
+    [groups, columnCount, getItemKey],
+  );
+
+  const renderRow = ({item: {title, items}}) =>
+    title ? (
+      <View style={styles.header}>
+        <SectionHeader title={title} />
+      </View>
+    ) : (
+      <View style={styles.row}>
+        {Array.from({length: columnCount}, (_, index) => (
+          <View key={index} style={styles.cell}>
+            {index < items.length && renderItem(items[index])}
+          </View>
+        ))}
+      </View>
+    );
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={row => row.key}
+      getItemType={row => (row.title ? 'header' : 'items')}
+      // Anchoring would hide an item that is added at the top.
+      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg,
+        paddingBottom: insets.bottom + spacing.sm,
+      }}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {paddingBottom: spacing.md},
+  row: {flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.sm},
+  cell: {flex: 1, minWidth: 0},
+});

@@ -1,0 +1,67 @@
+import {useNavigation} from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {sizes, spacing} from '../theme';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+const MAX_TITLE_FONT_SCALE = 1.5;
+
+/**
+ * @param {boolean} props.isModal Shows Close instead of Back.
+ * @param props.children Controls at the trailing edge.
+ */
+export function Header({title, subtitle, isModal = false, onBack, children}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const textProps = {
+    align: 'center',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE,
+  };
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon={isModal ? X : ChevronLeft}
+        label={t(isModal ? 'common.close' : 'common.back')}
+        onPress={onBack ?? navigation.goBack}
+      />
+      <View style={styles.titles}>
+        {Boolean(title) && (
+          <AppText
+            role="heading"
+            variant="title"
+            color="textStrong"
+            {...textProps}>
+            {title}
+          </AppText>
+        )}
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="textMuted" {...textProps}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  titles: {flex: 1, minWidth: 0},
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    minWidth: sizes.touchTarget,
+  },
+});

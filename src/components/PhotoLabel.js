@@ -1,0 +1,39 @@
+import {StyleSheet, View} from 'react-native';
+
+import {colors, radius, spacing} from '../theme';
+import {AppText} from './AppText';
+
+const MAX_LABEL_FONT_SCALE = 1.3;
+
+/** A translucent pill in the top left corner of a photo. */
+export function PhotoLabel({text, isHighlighted = false}) {
+  return (
+    <View style={[styles.pill, isHighlighted && styles.highlighted]}>
+      <AppText
+        variant="captionStrong"
+        color={isHighlighted ? 'onAccent' : 'textStrong'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.photoBorder,
+    backgroundColor: colors.photoOverlay,
+    pointerEvents: 'none',
+  },
+  highlighted: {borderColor: colors.accent, backgroundColor: colors.accent},
+  text: {textTransform: 'uppercase', letterSpacing: 0.4},
+});

@@ -1,0 +1,80 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import ToastManager, {Toast} from 'toastify-react-native';
+
+import {readableColumn, spacing} from '../theme';
+import {getUserMessage} from '../utils/UserError';
+import {Banner} from './Banner';
+
+const BRIEF_DURATION_MS = 3000;
+const LONG_DURATION_MS = 7000;
+/** Keeps the toast below the header, whose buttons must stay reachable. */
+const HEADER_HEIGHT = 56;
+
+function createRenderer(tone, icon) {
+  return function renderToast({text1, props, hide}) {
+    const action = props.action && {
+      label: props.action.label,
+      onPress() {
+        hide();
+        props.action.onPress();
+      },
+    };
+    return (
+      <View style={styles.frame}>
+        <Banner
+          tone={tone}
+          icon={icon}
+          message={text1}
+          action={action}
+          onDismiss={hide}
+          style={styles.toast}
+        />
+      </View>
+    );
+  };
+}
+
+const RENDERERS = {
+  success: createRenderer('accent', CircleCheck),
+  error: createRenderer('danger', CircleAlert),
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <ToastManager
+      config={RENDERERS}
+      position="top"
+      topOffset={insets.top + HEADER_HEIGHT}
+      showProgressBar={false}
+      useModal={false}
+    />
+  );
+}
+
+/**
+ * @param {'success' | 'error'} [options.type]
+ * @param {{label: string, onPress: Function}} [options.action]
+ */
+export function showToast(message, {type = 'success', action} = {}) {
+  const isBrief = type === 'success' && !action;
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type,
+    text1: message,
+    props: {action},
+    visibilityTime: isBrief ? BRIEF_DURATION_MS : LONG_DURATION_MS,
+  });
+}
+
+export function showErrorToast(error) {
+  showToast(getUserMessage(error), {type: 'error'});
+}
+
+const styles = StyleSheet.create({
+  frame: {...readableColumn, paddingHorizontal: spacing.lg},
+  toast: {boxShadow: '0 6px 24px rgba(0, 0, 0, 0.6)'},
+});

@@ -1,0 +1,59 @@
+import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import {useTranslation} from 'react-i18next';
+
+import {ActionPanel} from '../../components/ActionPanel';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {useSheets} from '../../components/sheets/useSheets';
+import {showErrorToast} from '../../components/toast';
+import {useServices} from '../../hooks/useServices';
+import {createStarterDataset} from '../../store/datasets';
+import {getUserMessage} from '../../utils/UserError';
+
+/** Shown instead of the app when the library cannot be opened. There is no store here. */
+export function RecoveryScreen({error, onRetry}) {
+  const {t} = useTranslation();
+  const services = useServices();
+  const {confirm} = useSheets();
+
+  async function startEmpty() {
+    const isConfirmed = await confirm({
+      title: t('recovery.startEmptyTitle'),
+      message: t('recovery.startEmptyMessage'),
+      confirmLabel: t('recovery.startEmptyConfirm'),
+    });
+    if (isConfirmed) {
+      await createStarterDataset(services).then(onRetry, showErrorToast);
+    }
+  }
+
+  return (
+    <Screen>
+      <ScreenScrollView>
+        <EmptyState
+          icon={DatabaseZap}
+          tone="warning"
+          title={t('recovery.title')}
+          message={getUserMessage(error)}>
+          {error.reason === 'recordsMissing' && (
+            <Button
+              variant="text"
+              label={t('recovery.startEmpty')}
+              onPress={startEmpty}
+            />
+          )}
+        </EmptyState>
+      </ScreenScrollView>
+      <ActionPanel>
+        <Button
+          icon={RotateCw}
+          label={t('common.tryAgain')}
+          onPress={onRetry}
+        />
+      </ActionPanel>
+    </Screen>
+  );
+}
