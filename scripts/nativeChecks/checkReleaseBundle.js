@@ -1,0 +1,57 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+import {readJson} from '../projectFiles';
+import {runCommand, runReactNativeCli} from './runCommand';
+
+const HERMESC_PATHS = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+const FORBIDDEN_MODULE_PATTERN =
+  /^(dev|__tests__)\/|(^|\/)node_modules\/(react-native-web|react-dom)\//;
+
+/** @param sources The absolute paths that a Metro source map lists. */
+export const findForbiddenModules = (rootDirectory, sources) =>
+  sources
+    .map(source => path.relative(rootDirectory, source))
+    .map(source => source.replaceAll(path.sep, '/'))
+    .filter(source => FORBIDDEN_MODULE_PATTERN.test(source))
+    .map(source => `Development module in the release bundle: ${source}`);
+
+/** Throws when Hermes rejects the bundle. */
+export const compileBytecode = (rootDirectory, bundlePath) =>
+  runCommand(
+    path.join(
+      rootDirectory,
+      'node_modules/hermes-compiler/hermesc',
+      HERMESC_PATHS[process.platform],
+    ),
+    ['-emit-binary', '-O', '-w', '-out', `${bundlePath}.hbc`, bundlePath],
+    rootDirectory,
+  );
+
+/** Bundles and compiles as the Gradle and Xcode release builds do. */
+export const checkReleaseBundle = (rootDirectory, platform) => {
+  const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'bundle-'));
+  const bundlePath = path.join(outputDirectory, 'index.bundle');
+  try {
+    runReactNativeCli(rootDirectory, [
+      'bundle',
+      `--platform=${platform}`,
+      '--dev=false',
+      '--minify=false',
+      '--entry-file=index.js',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${bundlePath}.map`,
+      `--assets-dest=${outputDirectory}`,
+    ]);
+    compileBytecode(rootDirectory, bundlePath);
+    const {sources} = readJson(outputDirectory, 'index.bundle.map');
+    return findForbiddenModules(rootDirectory, sources);
+  } finally {
+    fs.rmSync(outputDirectory, {recursive: true});
+  }
+};
