@@ -1,3 +1,4 @@
+import {createFakeCamera} from './createFakeCamera';
 import {createFakeDevice} from './createFakeDevice';
 import {createFakeFileSystem} from './createFakeFileSystem';
 import {createFakeImageProcessor} from './createFakeImageProcessor';
@@ -22,6 +23,7 @@ export function createFakeServices({dataDirectory}) {
   const context = {dataDirectory, injector, sandbox};
 
   return {
+    camera: createFakeCamera(context),
     device: createFakeDevice(),
     documentPicker: createFakeDocumentPicker(context),
     fileSystem: createFakeFileSystem(context),

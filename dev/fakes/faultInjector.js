@@ -22,6 +22,11 @@ const createFaultControls = state => ({
   terminateAfter(operationCount) {
     state.terminateAtCount = state.operationCount + operationCount;
   },
+  /** Undoes `terminateAfter`, as launching the app again does. */
+  clearTermination() {
+    state.terminateAtCount = Infinity;
+    state.isTerminated = false;
+  },
   setReadError(hasReadError) {
     state.hasReadError = hasReadError;
   },
