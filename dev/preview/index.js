@@ -1,0 +1,23 @@
+import {createNavigationContainerRef} from '@react-navigation/native';
+import {createRoot} from 'react-dom/client';
+import {App} from '../../App';
+import {applySafeAreaInsets} from './applySafeAreaInsets';
+import {loadFonts} from './fonts';
+import {callRemote, waitForStorageIdle} from './remote';
+import {createPreviewServices} from './services/createPreviewServices';
+
+async function startApp() {
+  const configuration = await callRemote('preview', 'getConfiguration');
+  await loadFonts(configuration.fontFileNames);
+  applySafeAreaInsets();
+  const services = createPreviewServices(configuration);
+  const navigationRef = createNavigationContainerRef();
+
+  // For the end-to-end harness and the browser's console.
+  window.preview = {services, navigationRef, waitForStorageIdle};
+  createRoot(document.getElementById('root')).render(
+    <App services={services} navigationRef={navigationRef} />,
+  );
+}
+
+startApp();
