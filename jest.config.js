@@ -49,6 +49,8 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'e2e',
+      globalSetup: `${END_TO_END_TESTS}support/globalSetup.js`,
+      globalTeardown: `${END_TO_END_TESTS}support/globalTeardown.js`,
       testMatch: [`${END_TO_END_TESTS}**/*.test.js`],
     },
   ],

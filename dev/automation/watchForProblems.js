@@ -1,0 +1,39 @@
+/** Notices from react-native-web that have no counterpart on a phone. */
+const RENDERER_NOTICES = [
+  /props\.pointerEvents is deprecated/,
+  /"shadow\*" style props are deprecated/,
+  /`useNativeDriver` is not supported/,
+];
+
+/**
+ * Returns an array that collects each console error or warning, uncaught
+ * error, and request to an origin other than `origin`, unless a pattern of
+ * `allowedProblems` matches it.
+ */
+export function watchForProblems(page, {origin, allowedProblems}) {
+  const problems = [];
+  const ignoredPatterns = [...RENDERER_NOTICES, ...allowedProblems];
+
+  function addProblem(description) {
+    if (!ignoredPatterns.some(pattern => pattern.test(description))) {
+      problems.push(description);
+    }
+  }
+
+  page.on('console', message => {
+    if (['error', 'warning'].includes(message.type())) {
+      const {url} = message.location();
+      addProblem(`console.${message.type()}: ${message.text()} (${url})`);
+    }
+  });
+  page.on('pageerror', error =>
+    addProblem(`Uncaught: ${error.stack || error.message}`),
+  );
+  page.on('request', request => {
+    const url = new URL(request.url());
+    if (url.protocol !== 'data:' && url.origin !== origin) {
+      addProblem(`Request to another origin: ${url}`);
+    }
+  });
+  return problems;
+}
