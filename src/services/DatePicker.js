@@ -1,8 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {useEffect, useMemo, useRef} from 'react';
 import {Platform} from 'react-native';
+import {colors} from '../theme';
+import {toCalendarDate} from '../utils/dates';
 
 export function DatePicker({onChange, onDismiss, value}) {
   const callbacksRef = useRef({onChange, onDismiss});
@@ -14,7 +15,7 @@ export function DatePicker({onChange, onDismiss, value}) {
   const handlers = useMemo(
     () => ({
       onValueChange: (_event, date) =>
-        callbacksRef.current.onChange(format(date, 'yyyy-MM-dd')),
+        callbacksRef.current.onChange(toCalendarDate(date)),
       onDismiss: () => callbacksRef.current.onDismiss(),
     }),
     [],
@@ -25,6 +26,7 @@ export function DatePicker({onChange, onDismiss, value}) {
       mode="date"
       display={Platform.OS === 'ios' ? 'inline' : 'default'}
       value={parseISO(value)}
+      accentColor={colors.accent}
       {...handlers}
     />
   );

@@ -1,3 +1,4 @@
+import {createBilling} from './billing';
 import {CameraView} from './CameraView';
 import {DatePicker} from './DatePicker';
 import {device} from './device';
@@ -14,6 +15,7 @@ import {shareService} from './shareService';
 
 /** Creates the phone's implementation of docs/services.md. */
 export const createDeviceServices = () => ({
+  billing: createBilling(),
   device,
   documentPicker,
   fileSystem,
