@@ -34,5 +34,9 @@ export function findChromium({CHROMIUM_PATH, PATH = ''} = process.env) {
 
 export function launchChromium() {
   const executablePath = findChromium();
-  return require('playwright-core').chromium.launch({executablePath});
+  return require('playwright-core').chromium.launch({
+    executablePath,
+    // Phones do not hint glyphs; hinting changes text widths.
+    args: ['--font-render-hinting=none'],
+  });
 }

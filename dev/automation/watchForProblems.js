@@ -1,9 +1,5 @@
-/** Notices from react-native-web that have no counterpart on a phone. */
-const RENDERER_NOTICES = [
-  /props\.pointerEvents is deprecated/,
-  /"shadow\*" style props are deprecated/,
-  /`useNativeDriver` is not supported/,
-];
+/** A notice from react-native-web that has no counterpart on a phone. */
+const NATIVE_DRIVER_NOTICE = /`useNativeDriver` is not supported/;
 
 /**
  * Returns an array that collects each console error or warning, uncaught
@@ -12,7 +8,7 @@ const RENDERER_NOTICES = [
  */
 export function watchForProblems(page, {origin, allowedProblems}) {
   const problems = [];
-  const ignoredPatterns = [...RENDERER_NOTICES, ...allowedProblems];
+  const ignoredPatterns = [NATIVE_DRIVER_NOTICE, ...allowedProblems];
 
   function addProblem(description) {
     if (!ignoredPatterns.some(pattern => pattern.test(description))) {

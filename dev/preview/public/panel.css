@@ -135,7 +135,7 @@ button.primary {
 }
 
 .control select {
-  width: 170px;
+  width: 160px;
   height: 30px;
 }
 
