@@ -39,6 +39,12 @@ export const common = {
     megabytes: '{{value}} MB',
     gigabytes: '{{value}} GB',
   },
+  reorder: {
+    handle: 'Reorder {{name}}',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    moved: '{{name}} is now {{position}} of {{total}}',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you changed here has not been saved.',

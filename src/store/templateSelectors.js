@@ -1,0 +1,31 @@
+import {createSelector} from '@reduxjs/toolkit';
+
+import {groupBy} from '../utils/collections';
+
+/**
+ * Generated identifiers start with their creation time and sort before
+ * `starter-`, so the user's own records come first, then the starter content.
+ */
+function sortById(collection) {
+  return Object.values(collection).sort((a, b) => (a.id < b.id ? -1 : 1));
+}
+
+export const selectRoomTemplates = createSelector(
+  [state => state.roomTemplates],
+  sortById,
+);
+
+export const selectCommonNotes = createSelector(
+  [state => state.commonNotes],
+  sortById,
+);
+
+/** Returns `{category, notes}[]`; `category` is null for the notes without one. */
+export const selectCommonNoteGroups = createSelector(
+  [selectCommonNotes],
+  commonNotes =>
+    Array.from(
+      groupBy(commonNotes, note => note.category),
+      ([category, notes]) => ({category, notes}),
+    ),
+);
