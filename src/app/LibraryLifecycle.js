@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
+import {resizeLeftoverPhotos} from '../actions/photoResizing';
 import {useIsAppActive} from '../hooks/useIsAppActive';
 import {useLibrary} from '../hooks/useLibrary';
 import {selectStorageStatus} from '../store/selectors';
@@ -15,10 +16,15 @@ export function LibraryLifecycle() {
   const {flushState, cleanUpStorage} = useLibrary();
   const {writeFailure} = useSelector(selectStorageStatus);
   const isAppActive = useIsAppActive();
+  const dispatch = useDispatch();
 
   useEffect(() => {
     cleanUpStorage().catch(ignoreFailure);
   }, [cleanUpStorage]);
+
+  useEffect(() => {
+    dispatch(resizeLeftoverPhotos());
+  }, [dispatch]);
 
   useEffect(() => {
     flushState().catch(ignoreFailure);

@@ -21,14 +21,20 @@ function getPhotoFields({pairId, slot, issueId}) {
       };
 }
 
+/** Returns the pair or issue that holds `target`, or undefined when it is deleted. */
+export function getPhotoOwner(job, target) {
+  const {listName, id} = getPhotoFields(target);
+  return job[listName].find(record => record.id === id);
+}
+
 /**
  * @param {PhotoTarget} target
  * @returns {?{uri, annotatedUri, displayedUri, metadata}} Null when the target is empty or deleted.
  *   `displayedUri` is the annotated copy where one exists.
  */
 export function getPhoto(job, target) {
-  const {listName, id, uriField, annotatedField} = getPhotoFields(target);
-  const owner = job[listName].find(record => record.id === id);
+  const {uriField, annotatedField} = getPhotoFields(target);
+  const owner = getPhotoOwner(job, target);
   const uri = owner?.[uriField];
   if (!uri) {
     return null;

@@ -48,7 +48,7 @@ export function createLibraryFiles(fileSystem, datasetId) {
 
     /**
      * Moves a file into the library under a new name and returns its URI.
-     * @param {'jpg' | 'png' | 'pdf'} extension
+     * @param {'jpg' | 'full.jpg' | 'png' | 'pdf'} extension
      */
     async addFile(sourcePath, extension) {
       const directoryName = extension === 'pdf' ? 'reports' : 'photos';
