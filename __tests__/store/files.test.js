@@ -9,6 +9,7 @@ import {
   createTestDirectory,
   createTestLibrary,
 } from '../support/createTestLibrary';
+import {addFile, createLibraryWithPhoto} from './support';
 import {
   injectFaultAtEachOperation,
   STORAGE_FAULTS,

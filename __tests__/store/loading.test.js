@@ -10,6 +10,7 @@ import {
   createTestLibrary,
   createTestServices,
 } from '../support/createTestLibrary';
+import {createLibraryWithPhoto, overwriteValue} from './support';
 import {
   injectFaultAtEachOperation,
   STORAGE_FAULTS,

@@ -7,6 +7,7 @@ import {
   createTestLibrary,
   createTestServices,
 } from '../support/createTestLibrary';
+import {createLibraryWithPhoto} from './support';
 
 const renameJob = (jobId, title) =>
   editJob(jobId, job => setJobDetails(job, {title}));
