@@ -25,9 +25,18 @@ function toRows({groups, columnCount, getItemKey}) {
  * Other props go to `FlashList`.
  * @param {{title?: string, items: any[]}[]} props.groups
  * @param {(item: any) => string} props.getItemKey Must keep its identity between renders.
+ * @param {(title: string) => string} [props.formatTitle] Runs only for visible headings.
  */
-export function GroupedList({groups, getItemKey, renderItem, ...listProps}) {
-  const {columnCount} = useLayout();
+export function GroupedList({
+  groups,
+  getItemKey,
+  renderItem,
+  formatTitle = title => title,
+  isSingleColumn = false,
+  ...listProps
+}) {
+  const layout = useLayout();
+  const columnCount = isSingleColumn ? 1 : layout.columnCount;
   const insets = useSafeAreaInsets();
   const rows = useMemo(
     () => toRows({groups, columnCount, getItemKey}),
@@ -37,7 +46,7 @@ export function GroupedList({groups, getItemKey, renderItem, ...listProps}) {
   const renderRow = ({item: {title, items}}) =>
     title ? (
       <View style={styles.header}>
-        <SectionHeader title={title} />
+        <SectionHeader title={formatTitle(title)} />
       </View>
     ) : (
       <View style={styles.row}>

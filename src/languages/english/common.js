@@ -10,6 +10,7 @@ export const common = {
   loading: 'Loading',
   moreActions: 'More actions',
   noPhoto: 'No photo',
+  noSearchResults: 'Nothing found',
   openSettings: 'Open settings',
   optional: 'Optional',
   save: 'Save',

@@ -1,5 +1,8 @@
 import {common, dates, errors, limits, validation} from './common';
-import {home} from './home';
+import {clientForms} from './clientForms';
+import {home, jobCard, welcome} from './home';
+import {newJob} from './newJob';
+import {businessProfile, licences, settings} from './settings';
 import {annotate, camera, photos, photoViewer} from './photos';
 import {recovery, storage} from './storage';
 import {starterContent} from './starterContent';
@@ -11,6 +14,13 @@ export const english = {
   dates,
   errors,
   home,
+  businessProfile,
+  clientForms,
+  jobCard,
+  licences,
+  newJob,
+  settings,
+  welcome,
   limits,
   photos,
   photoViewer,

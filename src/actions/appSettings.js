@@ -1,0 +1,4 @@
+import {commitChanges} from './commitChanges';
+
+export const markOnboardingShown = () =>
+  commitChanges({appSettings: {isOnboardingShown: true}});

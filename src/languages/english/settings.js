@@ -1,0 +1,36 @@
+export const settings = {
+  title: 'Settings',
+  profilePrompt: 'Put your name and logo on every report',
+  about: 'About',
+  privacyTitle: 'Your work stays with you',
+  privacyStatement:
+    'Shineproof has no account, collects no data and syncs nothing. Your clients, jobs and photos stay on this device until you send a report or export a backup.',
+  licencesMessage: 'The open-source software in this app',
+  version: 'Shineproof {{version}}',
+};
+
+export const businessProfile = {
+  title: 'Business profile',
+  saved: 'Business profile saved',
+  previewCaption: 'This is how the top of your reports will look.',
+  companyName: 'Company name',
+  companyNamePlaceholder: 'Your company name',
+  phone: 'Phone',
+  email: 'E-mail',
+  website: 'Website',
+  reportDefaults: 'Report defaults',
+  defaultPaper: 'Paper size',
+  defaultLayout: 'Layout',
+  logo: {
+    add: 'Add logo',
+    replace: 'Replace logo',
+    remove: 'Remove logo',
+    tooLarge: 'That image is too large. Choose a logo of up to 5 MB.',
+    unreadable: 'That file can’t be read as an image. Choose a PNG or JPEG.',
+    denied: 'Shineproof isn’t allowed to open your photos.',
+  },
+};
+
+export const licences = {
+  title: 'Licences',
+};

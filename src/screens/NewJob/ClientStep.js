@@ -1,0 +1,119 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserRound from 'lucide-react-native/icons/user-round';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {ActionPanel} from '../../components/ActionPanel';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {GroupedList} from '../../components/GroupedList';
+import {NoSearchResults} from '../../components/NoSearchResults';
+import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {SearchField} from '../../components/SearchField';
+import {useClientForms} from '../../hooks/useClientForms';
+import {useSearch} from '../../hooks/useSearch';
+import {
+  selectClientsByName,
+  selectLatestJobByClient,
+} from '../../store/listSelectors';
+import {readableColumn, spacing} from '../../theme';
+import {formatDayHeading} from '../../utils/dates';
+import {ChoiceRow} from './ChoiceRow';
+import {groupRecentClients} from './groupRecentClients';
+import {StepHeading} from './StepHeading';
+
+const getClientId = client => client.id;
+const getSearchTexts = client => [client.name, client.email, client.phone];
+
+export function ClientStep({selectedId, onChoose}) {
+  const {t} = useTranslation();
+  const {openClientForm} = useClientForms();
+  const clients = useSelector(selectClientsByName);
+  const latestJobs = useSelector(selectLatestJobByClient);
+  const {query, setQuery, results} = useSearch(clients, getSearchTexts);
+  const groups = useMemo(
+    () => groupRecentClients(results, latestJobs),
+    [results, latestJobs],
+  );
+
+  async function addClient() {
+    const clientId = await openClientForm({name: query.trim()});
+    if (clientId) {
+      onChoose(clientId);
+    }
+  }
+
+  function describeClient(client) {
+    const latestJob = latestJobs.get(client.id);
+    return latestJob
+      ? t('newJob.client.lastVisit', {
+          date: formatDayHeading(latestJob.visitDate),
+        })
+      : (client.email ?? client.phone);
+  }
+
+  const heading = <StepHeading title={t('newJob.client.title')} />;
+  return (
+    <>
+      {clients.length === 0 ? (
+        <ScreenScrollView>
+          {heading}
+          <EmptyState
+            icon={UserRound}
+            title={t('newJob.client.emptyTitle')}
+            message={t('newJob.client.emptyMessage')}
+          />
+        </ScreenScrollView>
+      ) : (
+        <View style={styles.column}>
+          <View style={styles.top}>
+            {heading}
+            <SearchField
+              label={t('newJob.client.search')}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
+          {results.length === 0 ? (
+            <NoSearchResults message={t('newJob.client.noResultsMessage')} />
+          ) : (
+            <GroupedList
+              key={query}
+              isSingleColumn
+              groups={groups}
+              getItemKey={getClientId}
+              renderItem={client => (
+                <ChoiceRow
+                  icon={UserRound}
+                  title={client.name}
+                  subtitle={describeClient(client)}
+                  isSelected={client.id === selectedId}
+                  onPress={() => onChoose(client.id)}
+                />
+              )}
+            />
+          )}
+        </View>
+      )}
+      <ActionPanel>
+        <Button
+          variant={results.length === 0 ? 'primary' : 'secondary'}
+          icon={UserPlus}
+          label={t('clientForms.newClient')}
+          onPress={addClient}
+        />
+      </ActionPanel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {...readableColumn, flex: 1},
+  top: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+});

@@ -1,0 +1,54 @@
+import Copy from 'lucide-react-native/icons/copy';
+import House from 'lucide-react-native/icons/house';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import {useTranslation} from 'react-i18next';
+
+import {OptionCard} from '../../components/OptionCard';
+import {formatDayHeading} from '../../utils/dates';
+
+const NAMED_ROOM_COUNT = 2;
+
+function listRoomNames(rooms, t) {
+  const names = rooms
+    .slice(0, NAMED_ROOM_COUNT)
+    .map(room => room.name)
+    .join(', ');
+  const count = rooms.length - NAMED_ROOM_COUNT;
+  return count > 0 ? t('newJob.rooms.namesAndMore', {names, count}) : names;
+}
+
+function describeSource({type, visitDate, structure: {title, rooms}}, t) {
+  const roomCount = t('common.roomCount', {count: rooms.length});
+  switch (type) {
+    case 'previousJob':
+      return {
+        icon: Copy,
+        title: t('newJob.rooms.previousJob'),
+        subtitle: `${formatDayHeading(visitDate)} · ${roomCount}`,
+      };
+    case 'savedLayout':
+      return {
+        icon: House,
+        title: t('newJob.rooms.savedLayout'),
+        subtitle: listRoomNames(rooms, t),
+      };
+    case 'template': {
+      const count = rooms.flatMap(room => room.checklist).length;
+      const itemCount = t('newJob.rooms.checklistItemCount', {count});
+      return {icon: Sparkles, title, subtitle: `${roomCount} · ${itemCount}`};
+    }
+    default:
+      return {
+        icon: SquareDashed,
+        title: t('newJob.rooms.blank'),
+        subtitle: t('newJob.rooms.blankMessage'),
+      };
+  }
+}
+
+/** @param props.source A result of `listRoomSources`. */
+export function RoomSourceCard({source, ...optionProps}) {
+  const {t} = useTranslation();
+  return <OptionCard {...describeSource(source, t)} {...optionProps} />;
+}
