@@ -1,3 +1,4 @@
+import {createFakeBilling} from './createFakeBilling';
 import {createFakeCamera} from './createFakeCamera';
 import {createFakeDevice} from './createFakeDevice';
 import {createFakeFileSystem} from './createFakeFileSystem';
@@ -23,6 +24,7 @@ export function createFakeServices({dataDirectory}) {
   const context = {dataDirectory, injector, sandbox};
 
   return {
+    billing: createFakeBilling(context),
     camera: createFakeCamera(context),
     device: createFakeDevice(),
     documentPicker: createFakeDocumentPicker(context),

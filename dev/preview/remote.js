@@ -13,7 +13,7 @@ async function post(url, body) {
   return response.json();
 }
 
-/** Calls a method in the dev server; a rejection keeps its `code`. */
+/** Calls a method in the dev server; a rejection keeps its fields, such as `code`. */
 export async function callRemote(targetName, methodName, ...args) {
   const increment = STORAGE_TARGETS.includes(targetName) ? 1 : 0;
   storageCalls.startedCount += increment;
@@ -24,7 +24,7 @@ export async function callRemote(targetName, methodName, ...args) {
     storageCalls.settledCount += increment;
   });
   if (error) {
-    throw Object.assign(new Error(error.message), {code: error.code});
+    throw Object.assign(new Error(error.message), error);
   }
   return result;
 }

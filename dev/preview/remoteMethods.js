@@ -1,5 +1,13 @@
 /** The asynchronous methods of the Node fakes that the browser may call. */
 export const REMOTE_METHODS = {
+  billing: [
+    'getProduct',
+    'purchase',
+    'restore',
+    'queryPurchases',
+    'acknowledgePurchase',
+    'needsUserInput',
+  ],
   camera: ['capturePhoto'],
   device: ['setKeepAwake', 'hideSplashScreen'],
   documentPicker: ['needsUserInput'],
@@ -27,5 +35,6 @@ export const REMOTE_METHODS = {
 
 /** Methods that take a listener and return a function that removes it. */
 export const REMOTE_SUBSCRIPTIONS = {
+  billing: ['addPurchaseListener'],
   camera: ['subscribe'],
 };

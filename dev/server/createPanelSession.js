@@ -1,12 +1,19 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import {STORE_ACCOUNT_FILE_NAME} from '../fakes/createFakeBilling';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {seedSampleLibrary} from '../sampleData/seedSampleLibrary';
 import {removeDirectory} from '../temporaryDirectory';
 import {PANEL_CONTROLS} from './panelControls';
 
 /** DATA_DIRECTORY may hold other files, so a reset removes only these. */
-const APP_DATA_NAMES = ['library', 'cache', 'uploads', 'keyValueStorage.jsonl'];
+const APP_DATA_NAMES = [
+  'library',
+  'cache',
+  'uploads',
+  'keyValueStorage.jsonl',
+  STORE_ACCOUNT_FILE_NAME,
+];
 
 const getValues = ({options}) =>
   options ? Object.values(options) : [false, true];

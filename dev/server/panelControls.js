@@ -1,4 +1,5 @@
 import {CAMERA_SCENES} from '../fakes/createFakeCamera';
+import {BILLING_CONTROLS} from './billingControls';
 
 const SLOW_RESIZE_MS = 3000;
 const SLOW_PDF_MS = 8000;
@@ -63,6 +64,7 @@ export const PANEL_CONTROLS = [
     apply: ({faults}, isOn) =>
       faults.setDelay('pdfGenerator.generatePdf', isOn ? SLOW_PDF_MS : 0),
   },
+  ...BILLING_CONTROLS,
   {
     group: 'System',
     label: 'Locale',

@@ -39,8 +39,8 @@ function createCallHandler({getServices, extraTargets}) {
     const args = await json(request);
     try {
       sendJson(response, {result: await getMethod(route)(...args)});
-    } catch ({message, code}) {
-      sendJson(response, {error: {message, code}});
+    } catch (error) {
+      sendJson(response, {error: {...error, message: error.message}});
     }
   };
 }

@@ -3,6 +3,7 @@ import {CameraView} from '../views/CameraView';
 import {DatePicker} from '../views/DatePicker';
 import {createHtmlView} from '../views/createHtmlView';
 import {createPdfView} from '../views/createPdfView';
+import {billing} from './billing';
 import {createShareService} from './createShareService';
 import {drawView} from './drawView';
 import {documentPicker, photoPicker} from './pickers';
@@ -30,6 +31,7 @@ export function createPreviewServices(configuration) {
 
   return {
     ...remoteServices,
+    billing,
     device: {...device, getLocale: () => locale},
     fileSystem: {
       ...fileSystem,
