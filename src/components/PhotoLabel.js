@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: spacing.sm,
     left: spacing.sm,
+    maxWidth: '90%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radius.full,

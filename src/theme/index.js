@@ -31,6 +31,14 @@ export const colors = {
   paper: '#FFFFFF',
 };
 
+/** The colours of annotation marks, each with the colour of a label's text on it. */
+export const markColors = {
+  red: {mark: '#E5271C', text: colors.textStrong},
+  yellow: {mark: colors.warning, text: colors.onAccent},
+  green: {mark: colors.accent, text: colors.onAccent},
+  white: {mark: colors.paper, text: colors.onAccent},
+};
+
 /** Each weight is its own family, named as its file, which both platforms resolve. */
 export const fonts = {
   regular: 'PlusJakartaSans-Regular',

@@ -9,6 +9,10 @@ export const photos = {
     'A job can have up to {{limit}} photo pairs, so only {{count}} more photo fits here. None were added.',
   tooMany_other:
     'A job can have up to {{limit}} photo pairs, so only {{count}} more photos fit here. None were added.',
+  damaged: {
+    title: 'This photo couldn’t be opened',
+    message: 'Its file is missing or damaged. Replace it with another photo.',
+  },
   libraryDenied: {
     title: 'Shineproof can’t open your photos',
     message: 'Allow access to your photos in your phone’s settings.',
@@ -46,7 +50,6 @@ export const camera = {
   pairPosition: '{{number}} of {{total}}',
   shutter: 'Take photo',
   retake: 'Retake',
-  retaking: 'Retake',
   keepPhoto: 'Keep',
   skip: 'Skip',
   addPair: 'Add pair',
@@ -84,14 +87,16 @@ export const photoViewer = {
 export const annotate = {
   title: 'Annotate',
   clear: 'Clear',
-  canvas: 'Photo to draw on',
+  loading: 'Opening the photo',
+  canvas_one: 'Photo with {{count}} mark',
+  canvas_other: 'Photo with {{count}} marks',
   tool: 'Tool',
   tools: {arrow: 'Arrow', circle: 'Circle', line: 'Line', text: 'Text'},
   hints: {
     arrow: 'Drag towards what you want to point at',
     circle: 'Drag across what you want to circle',
     line: 'Draw with your finger',
-    text: 'Tap where the label goes',
+    text: 'Tap to add a label, or drag one to move it',
   },
   color: 'Colour',
   colors: {red: 'Red', yellow: 'Yellow', green: 'Green', white: 'White'},
@@ -101,8 +106,4 @@ export const annotate = {
   tooManyShapes: 'A photo can have up to {{limit}} marks.',
   tooManyPoints:
     'This photo can’t hold any more drawing. Undo a line to draw another.',
-  unreadable: {
-    title: 'This photo couldn’t be opened',
-    message: 'Go back and replace it with another photo.',
-  },
 };

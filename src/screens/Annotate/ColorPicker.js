@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Touchable} from '../../components/Touchable';
+import {SHAPE_COLORS} from '../../domain/annotations';
+import {colors, markColors, radius, spacing} from '../../theme';
+
+export function ColorPicker({value, onChange}) {
+  const {t} = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('annotate.color')} style={styles.row}>
+      {SHAPE_COLORS.map(color => (
+        <Touchable
+          key={color}
+          role="radio"
+          aria-label={t(`annotate.colors.${color}`)}
+          aria-checked={color === value}
+          onPress={() => onChange(color)}
+          style={[styles.ring, color === value && styles.selectedRing]}>
+          <View
+            style={[styles.swatch, {backgroundColor: markColors[color].mark}]}
+          />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', justifyContent: 'center', gap: spacing.md},
+  ring: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  selectedRing: {borderColor: colors.textStrong},
+  swatch: {width: 34, height: 34, borderRadius: radius.full},
+});

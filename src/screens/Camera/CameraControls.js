@@ -1,0 +1,117 @@
+import Check from 'lucide-react-native/icons/check';
+import Images from 'lucide-react-native/icons/images';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useSheets} from '../../components/sheets/useSheets';
+import {useLayout} from '../../components/useLayout';
+import {getPhoto, getPhotoOwner} from '../../domain/photos';
+import {getRoom} from '../../domain/rooms';
+import {useDisplayUri} from '../../hooks/useLibrary';
+import {spacing} from '../../theme';
+import {CameraButton} from './CameraButton';
+import {Shutter} from './Shutter';
+
+/** Choosing the camera only has to close the sheet, since the camera is already open. */
+function stayOnCamera() {}
+
+/** The shutter and its neighbours: below the viewfinder, or beside it in landscape. */
+export function CameraControls({
+  job,
+  session,
+  isContinuous,
+  isCameraReady,
+  onShutterPress,
+}) {
+  const {t} = useTranslation();
+  const {openMenu} = useSheets();
+  const getDisplayUri = useDisplayUri();
+  const insets = useSafeAreaInsets();
+  const {isLandscape} = useLayout();
+  const {currentTarget, lastTarget, isRetaking, isEnding} = session;
+
+  /** After a room's last shot the camera has moved on, but the cleaner may still stand in that room. */
+  function addPair() {
+    const roomIds = new Set(
+      [lastTarget, currentTarget]
+        .filter(Boolean)
+        .map(target => getPhotoOwner(job, target).roomId),
+    );
+    if (roomIds.size === 1) {
+      session.addPair(...roomIds);
+      return;
+    }
+    openMenu({
+      title: t('camera.addPairTitle'),
+      items: [...roomIds].map(roomId => ({
+        label: getRoom(job, roomId).name,
+        icon: Plus,
+        onPress: () => session.addPair(roomId),
+      })),
+    });
+  }
+
+  const lastPhoto = lastTarget && getPhoto(job, lastTarget);
+  const groupStyle = [styles.group, !isLandscape && styles.row];
+  return (
+    <View
+      style={[
+        styles.controls,
+        isLandscape ? styles.sidePanel : [styles.row, styles.bottomPanel],
+        {paddingBottom: Math.max(insets.bottom, spacing.md)},
+      ]}>
+      <View style={groupStyle}>
+        {isContinuous && (
+          <CameraButton
+            icon={isRetaking ? Check : RotateCcw}
+            photoUri={getDisplayUri(lastPhoto?.uri)}
+            label={t(isRetaking ? 'camera.keepPhoto' : 'camera.retake')}
+            isDisabled={!lastTarget || isEnding}
+            onPress={session.toggleRetake}
+          />
+        )}
+        <CameraButton
+          icon={Images}
+          label={t('photos.library')}
+          isDisabled={isEnding}
+          onPress={() => session.pickPhoto(stayOnCamera)}
+        />
+      </View>
+      <Shutter
+        isDisabled={!isCameraReady}
+        isSaving={isEnding}
+        onPress={onShutterPress}
+      />
+      <View style={groupStyle}>
+        {isContinuous && (
+          <>
+            <CameraButton
+              icon={Plus}
+              label={t('camera.addPair')}
+              isDisabled={isEnding}
+              onPress={addPair}
+            />
+            <CameraButton
+              icon={SkipForward}
+              label={t('camera.skip')}
+              isDisabled={isEnding || isRetaking}
+              onPress={session.skip}
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {alignItems: 'center', alignSelf: 'center', paddingTop: spacing.md},
+  row: {flexDirection: 'row'},
+  bottomPanel: {width: '100%', maxWidth: 520, paddingHorizontal: spacing.xs},
+  sidePanel: {height: '100%', maxHeight: 520, paddingHorizontal: spacing.xl},
+  group: {flex: 1, alignItems: 'center', justifyContent: 'space-evenly'},
+});
