@@ -7,7 +7,9 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ErrorBoundary} from './src/app/ErrorBoundary';
 import {LibraryLifecycle} from './src/app/LibraryLifecycle';
 import {LibraryProvider} from './src/app/LibraryProvider';
+import {PurchaseLifecycle} from './src/app/PurchaseLifecycle';
 import {StorageBanner} from './src/app/StorageBanner';
+import {usePurchaseUpdates} from './src/app/usePurchaseUpdates';
 import {SheetProvider} from './src/components/sheets/SheetProvider';
 import {ToastHost} from './src/components/toast';
 import {ServicesContext} from './src/hooks/useServices';
@@ -19,6 +21,7 @@ import {colors} from './src/theme';
  * @param [props.navigationRef] Receives the navigation container.
  */
 export function App({services, navigationRef}) {
+  const purchaseUpdates = usePurchaseUpdates(services.billing);
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />
@@ -26,6 +29,7 @@ export function App({services, navigationRef}) {
         <ServicesContext value={services}>
           <LibraryProvider>
             <LibraryLifecycle />
+            <PurchaseLifecycle {...purchaseUpdates} />
             <ErrorBoundary>
               <SheetProvider>
                 <AppNavigator ref={navigationRef} />

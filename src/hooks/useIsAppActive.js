@@ -6,7 +6,7 @@ function subscribeToAppState(onChange) {
   return () => subscription.remove();
 }
 
-function getIsAppActive() {
+export function getIsAppActive() {
   return !['background', 'inactive'].includes(AppState.currentState);
 }
 

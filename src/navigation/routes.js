@@ -4,6 +4,7 @@ import {HomeScreen} from '../screens/Home/HomeScreen';
 import {NewJobScreen} from '../screens/NewJob/NewJobScreen';
 import {PhotoViewerScreen} from '../screens/PhotoViewer/PhotoViewerScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
+import {UnlockScreen} from '../screens/Unlock/UnlockScreen';
 
 /** The screens of the stack by route name. The first one is shown at launch. */
 export const ROUTES = {
@@ -13,4 +14,5 @@ export const ROUTES = {
   PhotoViewer: PhotoViewerScreen,
   NewJob: NewJobScreen,
   Settings: SettingsScreen,
+  Unlock: UnlockScreen,
 };

@@ -3,6 +3,7 @@ import {persistReducer, persistStore} from 'redux-persist';
 
 import {listFileUris} from '../domain/fileUris';
 import {isDiskFullError} from '../utils/UserError';
+import {billingStatusSlice} from './billingStatusSlice';
 import {createLibraryFiles} from './createLibraryFiles';
 import {createRecordEngine} from './createRecordEngine';
 import {removeDataset} from './datasets';
@@ -27,6 +28,7 @@ function createReducer(engine) {
     },
     combineReducers({
       ...recordReducers,
+      billingStatus: billingStatusSlice.reducer,
       storageStatus: storageStatusSlice.reducer,
     }),
   );

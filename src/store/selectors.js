@@ -1,6 +1,7 @@
 export const selectBusinessProfile = state => state.businessProfile;
 export const selectEntitlement = state => state.entitlement;
 export const selectAppSettings = state => state.appSettings;
+export const selectBillingStatus = state => state.billingStatus;
 export const selectStorageStatus = state => state.storageStatus;
 
 export const selectJob = (state, jobId) => state.jobs[jobId];

@@ -6,6 +6,7 @@ import {businessProfile, licences, settings} from './settings';
 import {annotate, camera, photos, photoViewer} from './photos';
 import {recovery, storage} from './storage';
 import {starterContent} from './starterContent';
+import {unlock} from './unlock';
 
 export const english = {
   annotate,
@@ -27,5 +28,6 @@ export const english = {
   recovery,
   starterContent,
   storage,
+  unlock,
   validation,
 };

@@ -5,6 +5,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {AboutSection} from './AboutSection';
 import {BusinessSection} from './BusinessSection';
+import {PurchaseSection} from './PurchaseSection';
 import {ReportDefaultsSection} from './ReportDefaultsSection';
 
 /** Each section is a fragment: a `SectionHeader`, then its rows. */
@@ -16,6 +17,7 @@ export function SettingsScreen() {
       <ScreenScrollView>
         <BusinessSection />
         <ReportDefaultsSection />
+        <PurchaseSection />
         <AboutSection />
       </ScreenScrollView>
     </Screen>

@@ -1,0 +1,105 @@
+import {addDays} from 'date-fns/addDays';
+import {STORE_TIMEOUT_MS} from '../../../src/actions/storeTimeout';
+import {FREE_SEND_LIMIT} from '../../../src/domain/entitlement';
+import {seedEmptyLibrary} from '../../sampleData/seedEmptyLibrary';
+
+const SLOW_STORE_MS = STORE_TIMEOUT_MS + 1000;
+const GATED = {freeSendsUsed: FREE_SEND_LIMIT};
+const TRIAL = {legacyTrialEndsAt: addDays(new Date(), 5).toISOString()};
+
+const delayOperation =
+  name =>
+  ({faults}) =>
+    faults.setDelay(`billing.${name}`, SLOW_STORE_MS);
+const selectOutcome =
+  outcome =>
+  ({billing}) =>
+    billing.setOutcome(outcome);
+const goOffline = ({billing}) => billing.setOnline(false);
+
+/** `configure` sets up the fakes; `press` names a button; `text` is awaited last. */
+const defineScenario =
+  routeName =>
+  ([name, {entitlement = GATED, configure, press, text}]) => ({
+    name,
+    async seed(services) {
+      const {saveRecords} = await seedEmptyLibrary(services);
+      await saveRecords({entitlement});
+      configure?.(services);
+    },
+    async run({page, navigate}) {
+      await navigate(routeName);
+      if (press) {
+        await page.getByRole('button', {name: press}).click();
+      }
+      await page
+        .getByText(text)
+        .evaluate(element => element.scrollIntoView({block: 'nearest'}));
+    },
+  });
+
+const UNLOCK_STATES = {
+  'unlock-gated': {text: 'Buy for'},
+  'unlock-free-reports-left': {
+    entitlement: {freeSendsUsed: 1},
+    text: 'Buy for',
+  },
+  'unlock-trial': {entitlement: TRIAL, text: 'Buy for'},
+  'unlock-loading': {
+    configure: delayOperation('getProduct'),
+    text: 'Getting the price',
+  },
+  'unlock-offline': {configure: goOffline, text: 'Connect to the internet'},
+  'unlock-timeout': {
+    configure: delayOperation('restore'),
+    press: 'Restore purchase',
+    text: 'Connect to the internet',
+  },
+  'unlock-buying': {
+    configure: ({billing, faults}) => {
+      billing.setOutcome('cancelled');
+      delayOperation('purchase')({faults});
+    },
+    press: 'Buy for',
+    text: 'Waiting for the store',
+  },
+  'unlock-cancelled': {
+    configure: selectOutcome('cancelled'),
+    press: 'Buy for',
+    text: 'Purchase cancelled',
+  },
+  'unlock-refused': {
+    configure: selectOutcome('billingUnavailable'),
+    press: 'Buy for',
+    text: 'Google Play',
+  },
+  'unlock-pending': {
+    configure: selectOutcome('pending'),
+    press: 'Buy for',
+    text: 'Waiting for approval',
+  },
+  'unlock-nothing-to-restore': {
+    press: 'Restore purchase',
+    text: 'Nothing to restore',
+  },
+  'unlock-unlocked': {entitlement: {unlocked: true}, text: 'all set'},
+};
+
+const SETTINGS_STATES = {
+  'settings-purchase-trial': {entitlement: TRIAL, text: 'Bought on another'},
+  'settings-purchase-offline': {
+    configure: goOffline,
+    press: 'Restore purchases',
+    text: 'Connect to the internet',
+  },
+  'settings-purchase-restored': {
+    configure: ({billing}) => billing.setPurchaseState('otherInstall'),
+    press: 'Restore purchases',
+    text: 'Your purchase is restored',
+  },
+};
+
+export const scenarios = [
+  ...Object.entries(UNLOCK_STATES).map(defineScenario('Unlock')),
+  ...Object.entries(SETTINGS_STATES).map(defineScenario('Settings')),
+];
