@@ -25,6 +25,7 @@ export function ReorderScrollView(scrollViewProps) {
           }),
         ),
       scrollTo: y => scrollViewRef.current.scrollTo({y, animated: false}),
+      scrollToEnd: () => scrollViewRef.current.scrollToEnd(),
     }),
     [],
   );

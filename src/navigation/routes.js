@@ -1,9 +1,16 @@
 import {AnnotateScreen} from '../screens/Annotate/AnnotateScreen';
 import {CameraScreen} from '../screens/Camera/CameraScreen';
+import {ClientDetailScreen} from '../screens/ClientDetail/ClientDetailScreen';
+import {ClientsScreen} from '../screens/Clients/ClientsScreen';
 import {HomeScreen} from '../screens/Home/HomeScreen';
 import {NewJobScreen} from '../screens/NewJob/NewJobScreen';
 import {PhotoViewerScreen} from '../screens/PhotoViewer/PhotoViewerScreen';
+import {PropertyDetailScreen} from '../screens/PropertyDetail/PropertyDetailScreen';
+import {RoomLayoutScreen} from '../screens/RoomLayout/RoomLayoutScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
+import {TemplateEditorScreen} from '../screens/TemplateEditor/TemplateEditorScreen';
+import {TemplateRoomScreen} from '../screens/TemplateRoom/TemplateRoomScreen';
+import {TemplatesScreen} from '../screens/Templates/TemplatesScreen';
 import {UnlockScreen} from '../screens/Unlock/UnlockScreen';
 
 /** The screens of the stack by route name. The first one is shown at launch. */
@@ -15,4 +22,11 @@ export const ROUTES = {
   NewJob: NewJobScreen,
   Settings: SettingsScreen,
   Unlock: UnlockScreen,
+  ClientDetail: ClientDetailScreen,
+  Clients: ClientsScreen,
+  PropertyDetail: PropertyDetailScreen,
+  RoomLayout: RoomLayoutScreen,
+  TemplateEditor: TemplateEditorScreen,
+  TemplateRoom: TemplateRoomScreen,
+  Templates: TemplatesScreen,
 };

@@ -37,6 +37,12 @@ export const selectPropertyJobs = createSelector(
   (jobs, propertyId) => jobs.filter(job => job.propertyId === propertyId),
 );
 
+/** `(state, clientId)`; newest first. */
+export const selectClientJobs = createSelector(
+  [selectJobsNewestFirst, selectIdArgument],
+  (jobs, clientId) => jobs.filter(job => job.clientId === clientId),
+);
+
 export const selectClientsByName = createSelector([selectClients], clients =>
   sortByText(Object.values(clients), client => client.name),
 );

@@ -15,6 +15,9 @@ export const selectRoomTemplates = createSelector(
   sortById,
 );
 
+export const selectRoomTemplate = (state, templateId) =>
+  state.roomTemplates[templateId];
+
 export const selectCommonNotes = createSelector(
   [state => state.commonNotes],
   sortById,
@@ -28,4 +31,9 @@ export const selectCommonNoteGroups = createSelector(
       groupBy(commonNotes, note => note.category),
       ([category, notes]) => ({category, notes}),
     ),
+);
+
+export const selectNoteCategories = createSelector(
+  [selectCommonNoteGroups],
+  groups => groups.map(group => group.category).filter(Boolean),
 );

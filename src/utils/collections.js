@@ -27,6 +27,14 @@ export function moveItem(items, fromIndex, toIndex) {
   return reordered;
 }
 
+export function replaceItem(items, index, item) {
+  return [...items.slice(0, index), item, ...items.slice(index + 1)];
+}
+
+export function insertItem(items, index, item) {
+  return [...items.slice(0, index), item, ...items.slice(index)];
+}
+
 /** Returns `record` itself when `fields` changes nothing, so callers can compare references. */
 export function mergeFields(record, fields) {
   const isUnchanged = Object.keys(fields).every(

@@ -1,5 +1,6 @@
 import {common, dates, errors, limits, validation} from './common';
 import {clientForms} from './clientForms';
+import {clients, properties} from './clients';
 import {home, jobCard, welcome} from './home';
 import {newJob} from './newJob';
 import {businessProfile, licences, settings} from './settings';
@@ -7,11 +8,14 @@ import {annotate, camera, photos, photoViewer} from './photos';
 import {recovery, storage} from './storage';
 import {starterContent} from './starterContent';
 import {unlock} from './unlock';
+import {commonNotes, listEditor, templates} from './templates';
 
 export const english = {
   annotate,
   camera,
+  clients,
   common,
+  commonNotes,
   dates,
   errors,
   home,
@@ -23,11 +27,14 @@ export const english = {
   settings,
   welcome,
   limits,
+  listEditor,
   photos,
   photoViewer,
+  properties,
   recovery,
   starterContent,
   storage,
   unlock,
+  templates,
   validation,
 };

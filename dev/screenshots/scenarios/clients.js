@@ -1,0 +1,114 @@
+import {MAX_LENGTH} from '../../../src/domain/limits';
+import {indexById} from '../../../src/utils/collections';
+import {buildClient, buildProperty} from '../../sampleData/sampleRecords';
+import {seedEmptyLibrary} from '../../sampleData/seedEmptyLibrary';
+import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
+
+const fillText = (text, length) => text.padEnd(length, ` ${text}`);
+
+async function seedLongestText(services) {
+  const library = await seedSampleLibrary(services);
+  const client = {
+    ...library.clients.lettings,
+    name: fillText('Sample Lettings and Estate Management', MAX_LENGTH.name),
+    email: `${'accounts.and.maintenance.'.repeat(3)}office@example.com`,
+    phone: '+44 (0)20 7946 0000 extension 1234, weekdays only',
+  };
+  const property = {
+    ...library.properties.millCourt,
+    label: fillText('Top floor flat, Old Mill Court', MAX_LENGTH.name),
+    addressText: fillText('4 Mill Court, Sampleton,', MAX_LENGTH.address),
+    roomLayout: [
+      'W'.repeat(MAX_LENGTH.roomName),
+      ...Array.from({length: 59}, (_, index) => `Guest room ${index + 1}`),
+    ],
+  };
+  await library.saveRecords({
+    clients: indexById([client]),
+    properties: indexById([property]),
+  });
+  return library;
+}
+
+/** Seeds a client without properties, and a property without rooms or jobs. */
+async function seedNewRecords(services) {
+  const library = await seedEmptyLibrary(services);
+  const lettings = buildClient({name: 'Sample Lettings'});
+  const elmHouse = buildClient({name: 'Elm House'});
+  const millCourt = buildProperty(elmHouse, {label: 'Annexe', roomLayout: []});
+  await library.saveRecords({
+    clients: indexById([lettings, elmHouse]),
+    properties: indexById([millCourt]),
+  });
+  return {clients: {lettings}, properties: {millCourt}};
+}
+
+const pressButton = (page, name) =>
+  page.getByRole('button', {name, exact: true}).click();
+
+const OPEN_SCREEN = {
+  clients: ({navigate}) => navigate('Clients'),
+  'client-detail': ({navigate, seeded}) =>
+    navigate('ClientDetail', {clientId: seeded.clients.lettings.id}),
+  'property-detail': ({navigate, seeded}) =>
+    navigate('PropertyDetail', {propertyId: seeded.properties.millCourt.id}),
+  'room-layout': ({navigate, seeded}) =>
+    navigate('RoomLayout', {propertyId: seeded.properties.millCourt.id}),
+};
+
+export const scenarios = [
+  ...Object.entries(OPEN_SCREEN).flatMap(([name, run]) => [
+    {
+      name: `${name}-empty`,
+      seed: name === 'clients' ? seedEmptyLibrary : seedNewRecords,
+      run,
+    },
+    {name: `${name}-full`, seed: seedSampleLibrary, run},
+    {name: `${name}-longest-text`, seed: seedLongestText, run},
+  ]),
+  {
+    name: 'clients-no-results',
+    seed: seedSampleLibrary,
+    async run({page, navigate}) {
+      await navigate('Clients');
+      await page.getByLabel('Search clients').fill('Riverside');
+    },
+  },
+  {
+    name: 'client-detail-form-errors',
+    seed: seedSampleLibrary,
+    async run(app) {
+      await OPEN_SCREEN['client-detail'](app);
+      await pressButton(app.page, 'Edit client');
+      await app.page.getByLabel('Name', {exact: true}).fill('');
+      await app.page.getByLabel('E-mail').fill('lettings@example');
+      await pressButton(app.page, 'Save');
+    },
+  },
+  {
+    name: 'client-detail-delete',
+    seed: seedSampleLibrary,
+    async run(app) {
+      await OPEN_SCREEN['client-detail'](app);
+      await pressButton(app.page, 'More actions');
+      await pressButton(app.page, 'Delete client');
+    },
+  },
+  {
+    name: 'property-detail-menu',
+    seed: seedLongestText,
+    async run(app) {
+      await OPEN_SCREEN['property-detail'](app);
+      await pressButton(app.page, 'More actions');
+    },
+  },
+  {
+    name: 'room-layout-limit',
+    seed: seedLongestText,
+    async run(app) {
+      await OPEN_SCREEN['room-layout'](app);
+      await app.page.getByLabel('Add a room').fill('Cellar');
+      await pressButton(app.page, 'Add');
+    },
+  },
+];

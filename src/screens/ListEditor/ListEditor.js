@@ -1,0 +1,99 @@
+import Trash from 'lucide-react-native/icons/trash';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {ActionPanel} from '../../components/ActionPanel';
+import {AppText} from '../../components/AppText';
+import {Banner} from '../../components/Banner';
+import {EmptyState} from '../../components/EmptyState';
+import {ReorderScrollView} from '../../components/ReorderScrollView';
+import {SectionHeader} from '../../components/SectionHeader';
+import {showErrorToast} from '../../components/toast';
+import {insertItem, moveItem} from '../../utils/collections';
+import {ListEditorRows} from './ListEditorRows';
+import {NewItemField} from './NewItemField';
+
+const getIdentity = value => value;
+
+/**
+ * The body of a screen that edits an ordered list and saves each change at once.
+ * Items are strings unless `getItemText` and `createItem` convert them.
+ * @param {(items: any[]) => Promise} props.onChange Saves the list; rejects when it is invalid.
+ * @param {(index: number) => void} props.onPressItem
+ * @param {(item: any) => string} [props.getItemDetail] Given for items that open a screen.
+ * @param props.emptyState Props of `EmptyState`.
+ */
+export function ListEditor({
+  title,
+  hint,
+  addLabel,
+  emptyState,
+  items,
+  getItemText = getIdentity,
+  createItem = getIdentity,
+  getItemDetail,
+  onPressItem,
+  onChange,
+}) {
+  const {t} = useTranslation();
+  const [lastRemoval, setLastRemoval] = useState(null);
+
+  function saveItems(changedItems) {
+    setLastRemoval(null);
+    onChange(changedItems).catch(showErrorToast);
+  }
+
+  function addItem(text) {
+    setLastRemoval(null);
+    return onChange([...items, createItem(text)]);
+  }
+
+  function removeItem(index) {
+    saveItems(items.filter((_, itemIndex) => itemIndex !== index));
+    setLastRemoval({index, item: items[index]});
+  }
+
+  function undoRemoval() {
+    saveItems(insertItem(items, lastRemoval.index, lastRemoval.item));
+  }
+
+  return (
+    <>
+      <ReorderScrollView>
+        {items.length === 0 ? (
+          <EmptyState {...emptyState} />
+        ) : (
+          <>
+            <AppText variant="detail" color="textMuted">
+              {hint}
+            </AppText>
+            <SectionHeader title={title} />
+            <ListEditorRows
+              texts={items.map(getItemText)}
+              details={getItemDetail && items.map(getItemDetail)}
+              onPress={onPressItem}
+              onRemove={removeItem}
+              onMove={(fromIndex, toIndex) =>
+                saveItems(moveItem(items, fromIndex, toIndex))
+              }
+            />
+          </>
+        )}
+      </ReorderScrollView>
+      <ActionPanel>
+        {lastRemoval && (
+          <Banner
+            tone="neutral"
+            icon={Trash}
+            message={t('listEditor.removed', {
+              text: getItemText(lastRemoval.item),
+            })}
+            action={{label: t('common.undo'), onPress: undoRemoval}}
+            onDismiss={() => setLastRemoval(null)}
+          />
+        )}
+        <NewItemField label={addLabel} onAdd={addItem} />
+      </ActionPanel>
+    </>
+  );
+}

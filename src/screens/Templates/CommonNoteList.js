@@ -1,0 +1,107 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {deleteCommonNote, saveCommonNote} from '../../actions/templates';
+import {ActionPanel} from '../../components/ActionPanel';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {GroupedList} from '../../components/GroupedList';
+import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {useSheets} from '../../components/sheets/useSheets';
+import {commonNoteSchema} from '../../domain/schemas';
+import {useRunAction} from '../../hooks/useRunAction';
+import {
+  selectCommonNoteGroups,
+  selectNoteCategories,
+} from '../../store/templateSelectors';
+import {ActionCard} from './ActionCard';
+
+const getNoteKey = note => note.id;
+
+export function CommonNoteList() {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const runAction = useRunAction();
+  const {confirm, openForm} = useSheets();
+  const noteGroups = useSelector(selectCommonNoteGroups);
+  const categories = useSelector(selectNoteCategories);
+
+  const openNoteForm = note =>
+    openForm({
+      title: t(note ? 'commonNotes.edit' : 'commonNotes.create'),
+      schema: commonNoteSchema,
+      initialValues: note,
+      fields: [
+        {
+          name: 'text',
+          label: t('commonNotes.text'),
+          placeholder: t('commonNotes.textPlaceholder'),
+          multiline: true,
+        },
+        {
+          name: 'category',
+          label: t('commonNotes.category'),
+          isOptional: true,
+          suggestions: categories,
+        },
+      ],
+      onSubmit: values => dispatch(saveCommonNote({id: note?.id, ...values})),
+    });
+
+  async function deleteNote({id, text}) {
+    const isConfirmed = await confirm({
+      title: t('commonNotes.deleteTitle'),
+      message: t('commonNotes.deleteMessage', {text}),
+      confirmLabel: t('commonNotes.delete'),
+    });
+    if (isConfirmed) {
+      runAction(deleteCommonNote(id));
+    }
+  }
+
+  const renderNote = note => (
+    <ActionCard
+      onPress={() => openNoteForm(note)}
+      action={{
+        icon: Trash,
+        label: t('commonNotes.deleteLabel', {text: note.text}),
+        onPress: () => deleteNote(note),
+      }}>
+      <AppText numberOfLines={5}>{note.text}</AppText>
+    </ActionCard>
+  );
+
+  return (
+    <>
+      {noteGroups.length === 0 ? (
+        <ScreenScrollView>
+          <EmptyState
+            icon={MessageSquareText}
+            title={t('commonNotes.emptyTitle')}
+            message={t('commonNotes.emptyMessage')}
+          />
+        </ScreenScrollView>
+      ) : (
+        <GroupedList
+          groups={noteGroups.map(({category, notes}) => ({
+            title: category ?? t('commonNotes.noCategory'),
+            items: notes,
+          }))}
+          getItemKey={getNoteKey}
+          renderItem={renderNote}
+        />
+      )}
+      <ActionPanel>
+        <Button
+          icon={Plus}
+          label={t('commonNotes.create')}
+          onPress={() => openNoteForm()}
+        />
+      </ActionPanel>
+    </>
+  );
+}
