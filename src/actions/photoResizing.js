@@ -53,17 +53,20 @@ const resizePhoto =
  * Resolves when each camera shot of the job has been swapped for its resized
  * file. Never rejects: a shot that fails stays as it is until the next call.
  */
-export const resizeJobPhotos = jobId => async (dispatch, getState) => {
-  for (const uri of selectResizableUris(getState(), jobId)) {
-    await enqueueResizeTask(() => dispatch(resizePhoto(jobId, uri))).catch(
-      () => {},
-    );
-  }
-};
+export const resizeJobPhotos = jobId => (dispatch, getState) =>
+  enqueueResizeTask(async () => {
+    for (const uri of selectResizableUris(getState(), jobId)) {
+      await dispatch(resizePhoto(jobId, uri)).catch(() => {});
+    }
+  });
 
 /** Resizes the shots that an earlier launch stored but did not resize. */
 export const resizeLeftoverPhotos = () => async (dispatch, getState) => {
-  for (const jobId of Object.keys(getState().jobs)) {
+  const state = getState();
+  const jobIds = Object.keys(state.jobs).filter(
+    jobId => selectResizableUris(state, jobId).length > 0,
+  );
+  for (const jobId of jobIds) {
     await dispatch(resizeJobPhotos(jobId));
   }
 };

@@ -67,7 +67,7 @@ export const camera = {
   unavailable: {
     title: 'The camera isn’t available',
     message:
-      'Another app may be using it, or it may be turned off. You can use a photo you already have.',
+      'Another app may be using it. Try again, or use a photo you already have.',
   },
 };
 

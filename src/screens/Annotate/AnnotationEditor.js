@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Eraser from 'lucide-react-native/icons/eraser';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,10 +18,9 @@ import {SHAPE_COLORS, SHAPE_TYPES} from '../../domain/annotations';
 import {nameSchema} from '../../domain/fieldSchemas';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {spacing} from '../../theme';
-import {ColorPicker} from './ColorPicker';
+import {AnnotationControls} from './AnnotationControls';
 import {DrawingCanvas} from './DrawingCanvas';
 import {PhotoFlattener} from './PhotoFlattener';
-import {ToolPicker} from './ToolPicker';
 import {useShapeHistory} from './useShapeHistory';
 
 const MAX_HINT_FONT_SCALE = 1.3;
@@ -101,8 +99,9 @@ export function AnnotationEditor({jobId, target, uri, photoSize, savedShapes}) {
         isDisabled={!canUndo}
         onPress={undo}
       />
-      <IconButton
-        icon={Eraser}
+      <Button
+        isCompact
+        variant="text"
         label={t('annotate.clear')}
         isDisabled={shapes.length === 0}
         onPress={() => setShapes([])}
@@ -110,11 +109,14 @@ export function AnnotationEditor({jobId, target, uri, photoSize, savedShapes}) {
     </Header>
   );
   const controls = (
-    <>
-      <ColorPicker value={color} onChange={setColor} />
-      <ToolPicker value={tool} onChange={setTool} />
-      <Button label={t('common.save')} isLoading={isSaving} onPress={save} />
-    </>
+    <AnnotationControls
+      tool={tool}
+      color={color}
+      isSaving={isSaving}
+      onToolChange={setTool}
+      onColorChange={setColor}
+      onSave={save}
+    />
   );
   return (
     <View style={[styles.fill, isSaving && styles.locked]}>

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Touchable} from '../../components/Touchable';
 import {SHAPE_COLORS} from '../../domain/annotations';
-import {colors, markColors, radius, spacing} from '../../theme';
+import {colors, markColors, radius} from '../../theme';
 
 export function ColorPicker({value, onChange}) {
   const {t} = useTranslation();
@@ -27,7 +27,12 @@ export function ColorPicker({value, onChange}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', justifyContent: 'center', gap: spacing.md},
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+  },
   ring: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -61,8 +61,13 @@ export function CameraControls({
     <View
       style={[
         styles.controls,
-        isLandscape ? styles.sidePanel : [styles.row, styles.bottomPanel],
-        {paddingBottom: Math.max(insets.bottom, spacing.md)},
+        isLandscape
+          ? styles.sidePanel
+          : [
+              styles.row,
+              styles.bottomPanel,
+              {paddingBottom: Math.max(insets.bottom, spacing.md)},
+            ],
       ]}>
       <View style={groupStyle}>
         {isContinuous && (
@@ -109,9 +114,14 @@ export function CameraControls({
 }
 
 const styles = StyleSheet.create({
-  controls: {alignItems: 'center', alignSelf: 'center', paddingTop: spacing.md},
+  controls: {alignItems: 'center', alignSelf: 'center'},
   row: {flexDirection: 'row'},
-  bottomPanel: {width: '100%', maxWidth: 520, paddingHorizontal: spacing.xs},
+  bottomPanel: {
+    width: '100%',
+    maxWidth: 520,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
   sidePanel: {height: '100%', maxHeight: 520, paddingHorizontal: spacing.xl},
   group: {flex: 1, alignItems: 'center', justifyContent: 'space-evenly'},
 });

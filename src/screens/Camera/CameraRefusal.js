@@ -22,16 +22,8 @@ export function CameraRefusal({access, session, isContinuous}) {
           icon={CameraOff}
           tone="warning"
           title={t(`camera.${reason}.title`)}
-          message={t(`camera.${reason}.message`)}>
-          {reason === 'unavailable' && (
-            <Button
-              isCompact
-              variant="text"
-              label={t('common.tryAgain')}
-              onPress={access.retry}
-            />
-          )}
-        </EmptyState>
+          message={t(`camera.${reason}.message`)}
+        />
       </ScreenScrollView>
       <ActionPanel>
         <Button
@@ -47,6 +39,14 @@ export function CameraRefusal({access, session, isContinuous}) {
             label={t('common.openSettings')}
             onPress={() => permissions.openSettings().catch(showErrorToast)}
           />
+          {reason === 'unavailable' && (
+            <Button
+              isCompact
+              variant="secondary"
+              label={t('common.tryAgain')}
+              onPress={access.retry}
+            />
+          )}
           {isContinuous && (
             <Button
               isCompact

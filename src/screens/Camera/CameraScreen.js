@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Screen} from '../../components/Screen';
 import {useAndroidBack} from '../../components/useAndroidBack';
@@ -8,6 +9,7 @@ import {useLayout} from '../../components/useLayout';
 import {useIsAppActive} from '../../hooks/useIsAppActive';
 import {useRetainedSelector} from '../../hooks/useRetainedSelector';
 import {selectJob} from '../../store/selectors';
+import {spacing} from '../../theme';
 import {CameraControls} from './CameraControls';
 import {CameraHeader} from './CameraHeader';
 import {CameraRefusal} from './CameraRefusal';
@@ -28,6 +30,7 @@ export function CameraScreen({navigation, route: {params}}) {
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const {isLandscape} = useLayout();
+  const insets = useSafeAreaInsets();
   const viewfinderRef = useRef(null);
   const [cameraDetails, setCameraDetails] = useState(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -68,7 +71,14 @@ export function CameraScreen({navigation, route: {params}}) {
   }
   return (
     <Screen background="cameraBackground">
-      <View style={[styles.fill, isLandscape && styles.row]}>
+      <View
+        style={[
+          styles.fill,
+          isLandscape && [
+            styles.row,
+            {paddingBottom: Math.max(insets.bottom, spacing.sm)},
+          ],
+        ]}>
         <View style={styles.fill}>
           {header}
           <Viewfinder

@@ -113,17 +113,19 @@ export function PhotoViewerScreen({navigation, route}) {
       )}
       <ButtonRow>
         <Button
-          variant="secondary"
+          variant={isUnreadable ? 'primary' : 'secondary'}
           icon={RefreshCw}
           label={t('photoViewer.replace')}
           onPress={() => replacePhoto(target)}
         />
-        <Button
-          icon={Pencil}
-          label={t('photoViewer.annotate')}
-          isDisabled={isUnreadable}
-          onPress={annotate}
-        />
+        {!isUnreadable && (
+          <Button
+            icon={Pencil}
+            label={t('photoViewer.annotate')}
+
+            onPress={annotate}
+          />
+        )}
       </ButtonRow>
     </>
   );

@@ -1,4 +1,4 @@
-export const MAX_SCALE = 5;
+const MAX_SCALE = 5;
 export const UNZOOMED = {scale: 1, x: 0, y: 0};
 
 function clamp(value, minimum, maximum) {
