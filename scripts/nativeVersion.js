@@ -12,7 +12,7 @@ export const getBuildNumber = version => {
   return major * 10000 + minor * 100 + patch;
 };
 
-/** Returns each native project file's text with the version of package.json applied. */
+/** Returns the text of each file that holds the version, with the version of package.json applied. */
 export const getVersionedFiles = rootDirectory => {
   const {version} = readJson(rootDirectory, 'package.json');
   const buildNumber = getBuildNumber(version);
@@ -28,6 +28,13 @@ export const getVersionedFiles = rootDirectory => {
       text: readText(rootDirectory, PATHS.xcodeProject)
         .replace(/(?<=CURRENT_PROJECT_VERSION = )[^;]+/g, buildNumber)
         .replace(/(?<=MARKETING_VERSION = )[^;]+/g, version),
+    },
+    {
+      relativePath: PATHS.appJson,
+      text: readText(rootDirectory, PATHS.appJson).replace(
+        /(?<="version": ")[^"]+/,
+        version,
+      ),
     },
   ];
 };

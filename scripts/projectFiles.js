@@ -17,6 +17,8 @@ export const PATHS = {
   xcodeProject: 'ios/Shineproof.xcodeproj/project.pbxproj',
   billingAdapter: 'src/services/billing.js',
   fonts: 'src/assets/fonts',
+  appJson: 'app.json',
+  licences: 'src/screens/Licences/licences.json',
 };
 
 export const readText = (rootDirectory, relativePath) =>

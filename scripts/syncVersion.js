@@ -1,4 +1,4 @@
-// Writes the version of package.json into both phone projects.
+// Writes the version of package.json into both phone projects and app.json.
 import fs from 'node:fs';
 import path from 'node:path';
 

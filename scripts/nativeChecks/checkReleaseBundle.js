@@ -33,8 +33,11 @@ export const compileBytecode = (rootDirectory, bundlePath) =>
     rootDirectory,
   );
 
-/** Bundles and compiles as the Gradle and Xcode release builds do. */
-export const checkReleaseBundle = (rootDirectory, platform) => {
+/**
+ * Bundles and compiles as the Gradle and Xcode release builds do.
+ * Returns the absolute path of each bundled module.
+ */
+export const buildReleaseBundle = (rootDirectory, platform) => {
   const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'bundle-'));
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   try {
@@ -49,9 +52,14 @@ export const checkReleaseBundle = (rootDirectory, platform) => {
       `--assets-dest=${outputDirectory}`,
     ]);
     compileBytecode(rootDirectory, bundlePath);
-    const {sources} = readJson(outputDirectory, 'index.bundle.map');
-    return findForbiddenModules(rootDirectory, sources);
+    return readJson(outputDirectory, 'index.bundle.map').sources;
   } finally {
     fs.rmSync(outputDirectory, {recursive: true});
   }
 };
+
+export const checkReleaseBundle = (rootDirectory, platform) =>
+  findForbiddenModules(
+    rootDirectory,
+    buildReleaseBundle(rootDirectory, platform),
+  );

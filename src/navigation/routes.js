@@ -2,7 +2,9 @@ import {AnnotateScreen} from '../screens/Annotate/AnnotateScreen';
 import {CameraScreen} from '../screens/Camera/CameraScreen';
 import {ClientDetailScreen} from '../screens/ClientDetail/ClientDetailScreen';
 import {ClientsScreen} from '../screens/Clients/ClientsScreen';
+import {BusinessProfileScreen} from '../screens/BusinessProfile/BusinessProfileScreen';
 import {HomeScreen} from '../screens/Home/HomeScreen';
+import {LicencesScreen} from '../screens/Licences/LicencesScreen';
 import {NewJobScreen} from '../screens/NewJob/NewJobScreen';
 import {PhotoViewerScreen} from '../screens/PhotoViewer/PhotoViewerScreen';
 import {PropertyDetailScreen} from '../screens/PropertyDetail/PropertyDetailScreen';
@@ -29,4 +31,6 @@ export const ROUTES = {
   TemplateEditor: TemplateEditorScreen,
   TemplateRoom: TemplateRoomScreen,
   Templates: TemplatesScreen,
+  BusinessProfile: BusinessProfileScreen,
+  Licences: LicencesScreen,
 };

@@ -22,18 +22,8 @@ export const jobCard = {
 
 export const welcome = {
   title: 'Welcome to Shineproof',
-  photos: {
-    title: 'Show the difference',
-    message: 'Take Before and After photos, room by room.',
-  },
-  report: {
-    title: 'Send the proof',
-    message: 'Your client gets a PDF with your name and logo.',
-  },
-  privacy: {
-    title: 'No account needed',
-    message: 'Your jobs and photos stay on this device.',
-  },
+  message:
+    'Add your name and logo, and every report goes out under your own brand. No account needed.',
   accept: 'Add my business details',
   skip: 'Skip for now',
 };

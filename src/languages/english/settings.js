@@ -5,16 +5,19 @@ export const settings = {
   privacyTitle: 'Your work stays with you',
   privacyStatement:
     'Shineproof has no account, collects no data and syncs nothing. Your clients, jobs and photos stay on this device until you send a report or export a backup.',
-  licencesMessage: 'The open-source software in this app',
+  licencesMessage: 'Open-source software',
   version: 'Shineproof {{version}}',
 };
 
 export const businessProfile = {
   title: 'Business profile',
   saved: 'Business profile saved',
-  previewCaption: 'This is how the top of your reports will look.',
+  preview: {
+    companyName: 'Your company name',
+    kicker: 'Cleaning report',
+    caption: 'The top of your reports',
+  },
   companyName: 'Company name',
-  companyNamePlaceholder: 'Your company name',
   phone: 'Phone',
   email: 'E-mail',
   website: 'Website',
@@ -27,10 +30,11 @@ export const businessProfile = {
     remove: 'Remove logo',
     tooLarge: 'That image is too large. Choose a logo of up to 5 MB.',
     unreadable: 'That file can’t be read as an image. Choose a PNG or JPEG.',
-    denied: 'Shineproof isn’t allowed to open your photos.',
   },
 };
 
 export const licences = {
   title: 'Licences',
+  introduction: 'Shineproof is built with this open-source software.',
+  source: 'Source code: {{url}}',
 };

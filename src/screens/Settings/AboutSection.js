@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import appManifest from '../../../app.json';
 import {AppText} from '../../components/AppText';
 import {ListRow} from '../../components/ListRow';
 import {SectionHeader} from '../../components/SectionHeader';
@@ -29,6 +30,13 @@ export function AboutSection() {
         subtitle={t('settings.licencesMessage')}
         onPress={() => navigation.navigate('Licences')}
       />
+      <AppText
+        variant="caption"
+        color="textMuted"
+        align="center"
+        style={styles.version}>
+        {t('settings.version', {version: appManifest.version})}
+      </AppText>
     </>
   );
 }

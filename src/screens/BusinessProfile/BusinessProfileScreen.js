@@ -1,0 +1,114 @@
+import {valibotResolver} from '@hookform/resolvers/valibot';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+
+import {saveBusinessProfile} from '../../actions/businessProfile';
+import {ActionPanel} from '../../components/ActionPanel';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {FormField} from '../../components/FormField';
+import {Header} from '../../components/Header';
+import {ReportDefaultsFields} from '../../components/ReportDefaultsFields';
+import {Screen} from '../../components/Screen';
+import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {SectionHeader} from '../../components/SectionHeader';
+import {showToast} from '../../components/toast';
+import {businessProfileSchema} from '../../domain/schemas';
+import {useBusinessProfile} from '../../hooks/useBusinessProfile';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {getUserMessage} from '../../utils/UserError';
+import {LogoButtons} from './LogoButtons';
+import {ReportHeaderPreview} from './ReportHeaderPreview';
+import {useLogoDraft} from './useLogoDraft';
+
+const TEXT_FIELDS = [
+  {name: 'companyName', kind: 'name'},
+  {name: 'phone', kind: 'phone', isOptional: true},
+  {name: 'email', kind: 'email', isOptional: true},
+  {name: 'website', kind: 'website', isOptional: true},
+];
+
+function toFormValues(profile) {
+  return Object.fromEntries(
+    Object.keys(businessProfileSchema.entries).map(name => [
+      name,
+      profile[name] ?? '',
+    ]),
+  );
+}
+
+export function BusinessProfileScreen({navigation}) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const profile = useBusinessProfile();
+  const logo = useLogoDraft(profile.logoUri);
+  const [saveError, setSaveError] = useState(null);
+  const {control, handleSubmit, setFocus, setValue, watch, formState} = useForm(
+    {
+      resolver: valibotResolver(businessProfileSchema),
+      defaultValues: toFormValues(profile),
+    },
+  );
+  const allowLeaving = useDiscardGuard(formState.isDirty || logo.isChanged);
+
+  async function saveProfile(values) {
+    try {
+      await dispatch(saveBusinessProfile({...values, logoPath: logo.logoPath}));
+    } catch (error) {
+      setSaveError(error);
+      return;
+    }
+    showToast(t('businessProfile.saved'));
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function getReturnKeyProps(nextField) {
+    return nextField
+      ? {
+          enterKeyHint: 'next',
+          submitBehavior: 'submit',
+          onSubmitEditing: () => setFocus(nextField.name),
+        }
+      : {enterKeyHint: 'done'};
+  }
+
+  return (
+    <Screen>
+      <Header title={t('businessProfile.title')} />
+      <ScreenScrollView>
+        <ReportHeaderPreview
+          control={control}
+          logoDisplayUri={logo.displayUri}
+        />
+        <LogoButtons logo={logo} />
+        {TEXT_FIELDS.map((field, index) => (
+          <FormField
+            key={field.name}
+            control={control}
+            label={t(`businessProfile.${field.name}`)}
+            {...getReturnKeyProps(TEXT_FIELDS[index + 1])}
+            {...field}
+          />
+        ))}
+        <SectionHeader title={t('businessProfile.reportDefaults')} />
+        <ReportDefaultsFields
+          values={watch()}
+          onChange={(name, value) => setValue(name, value, {shouldDirty: true})}
+        />
+      </ScreenScrollView>
+      <ActionPanel>
+        {saveError && (
+          <Banner tone="danger" message={getUserMessage(saveError)} />
+        )}
+        <Button
+          label={t('common.save')}
+          isDisabled={logo.isLoading}
+          onPress={handleSubmit(saveProfile)}
+        />
+      </ActionPanel>
+    </Screen>
+  );
+}

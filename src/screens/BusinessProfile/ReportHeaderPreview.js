@@ -1,0 +1,100 @@
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Photo} from '../../components/Photo';
+import {colors, radius, spacing} from '../../theme';
+
+const CONTACT_FIELD_NAMES = ['phone', 'email', 'website'];
+
+/** A picture of paper, so its text ignores the system's text size. */
+function PaperText(props) {
+  return <AppText allowFontScaling={false} numberOfLines={1} {...props} />;
+}
+
+/** The top of a report's cover, with the values of the form `control` as they are typed. */
+export function ReportHeaderPreview({control, logoDisplayUri}) {
+  const {t} = useTranslation();
+  const values = useWatch({control});
+  const companyName = values.companyName.trim();
+  const contactLines = CONTACT_FIELD_NAMES.map(name =>
+    values[name].trim(),
+  ).filter(Boolean);
+
+  return (
+    <View style={styles.container}>
+      <View aria-hidden testID="report-header-preview" style={styles.paper}>
+        <View style={styles.letterhead}>
+          {logoDisplayUri && (
+            <Photo
+              uri={logoDisplayUri}
+              resizeMode="contain"
+              style={styles.logo}
+            />
+          )}
+          <PaperText
+            variant="label"
+            color={companyName ? 'paperText' : 'paperTextMuted'}
+            numberOfLines={2}
+            style={styles.companyName}>
+            {companyName || t('businessProfile.preview.companyName')}
+          </PaperText>
+          <View style={styles.contacts}>
+            {contactLines.map((line, index) => (
+              <PaperText
+                key={index}
+                color="paperTextMuted"
+                align="right"
+                style={styles.smallPrint}>
+                {line}
+              </PaperText>
+            ))}
+          </View>
+        </View>
+        <View style={styles.body}>
+          <PaperText
+            variant="captionStrong"
+            color="paperAccent"
+            style={[styles.smallPrint, styles.kicker]}>
+            {t('businessProfile.preview.kicker')}
+          </PaperText>
+          <View style={[styles.placeholderLine, styles.titleLine]} />
+          <View style={styles.placeholderLine} />
+        </View>
+      </View>
+      <AppText variant="caption" color="textMuted" align="center">
+        {t('businessProfile.preview.caption')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {gap: spacing.sm},
+  paper: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.paper,
+  },
+  letterhead: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    height: 44,
+  },
+  logo: {width: 44, height: 44, backgroundColor: colors.paper},
+  companyName: {flex: 1, minWidth: 0},
+  contacts: {maxWidth: '42%'},
+  smallPrint: {fontSize: 10, lineHeight: 14},
+  body: {gap: 6},
+  kicker: {textTransform: 'uppercase', letterSpacing: 1},
+  placeholderLine: {
+    width: '80%',
+    height: 6,
+    borderRadius: radius.full,
+    backgroundColor: colors.paperRule,
+  },
+  titleLine: {width: '55%', height: 12},
+});
