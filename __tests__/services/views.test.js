@@ -6,7 +6,7 @@ import {WebView} from 'react-native-webview';
 import {DatePicker} from '../../src/services/DatePicker';
 import {HtmlView} from '../../src/services/HtmlView';
 import {PdfView} from '../../src/services/PdfView';
-import {containerDirectory} from './support/mockReactNativeFs';
+import {CachesDirectoryPath} from './support/mockReactNativeFs';
 
 jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
 jest.mock('react-native-pdf-renderer', () => jest.fn(() => null));
@@ -21,11 +21,11 @@ describe('HtmlView', () => {
     render(<HtmlView path="/var/a 1.html" onError={onError} onLoad={onLoad} />);
   });
 
-  test('loads the file with access to local images and no scripts', () => {
+  test('loads the file with access to the cache and no scripts', () => {
     expect(getProps(WebView)).toMatchObject({
       source: {uri: 'file:///var/a%201.html'},
       allowFileAccess: true,
-      allowingReadAccessToURL: `file://${containerDirectory}`,
+      allowingReadAccessToURL: `file://${CachesDirectoryPath}`,
       javaScriptEnabled: false,
     });
   });

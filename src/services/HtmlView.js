@@ -1,12 +1,10 @@
-import {DocumentDirectoryPath} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
 import {StyleSheet} from 'react-native';
 import {WebView} from 'react-native-webview';
-import {convertPathToUri, getBaseName, getParentDirectory} from './paths';
+import {convertPathToUri, getBaseName} from './paths';
 
-/** iOS grants one directory, which must hold both the cache and the library. */
-const CONTAINER_URI = convertPathToUri(
-  getParentDirectory(DocumentDirectoryPath),
-);
+/** iOS lets a WebView read one directory, so the page's images must be in the cache too. */
+const CACHE_URI = convertPathToUri(CachesDirectoryPath);
 
 export function HtmlView({accessibilityLabel, onError, onLoad, path, style}) {
   const uri = convertPathToUri(path);
@@ -31,7 +29,7 @@ export function HtmlView({accessibilityLabel, onError, onLoad, path, style}) {
       source={{uri}}
       accessibilityLabel={accessibilityLabel}
       allowFileAccess
-      allowingReadAccessToURL={CONTAINER_URI}
+      allowingReadAccessToURL={CACHE_URI}
       // The library opens any URL outside this list in another app, without
       // consulting `onShouldStartLoadWithRequest`.
       originWhitelist={['*']}

@@ -9,8 +9,6 @@ export const convertUriToPath = uriOrPath =>
     ? decodeURIComponent(uriOrPath.slice(FILE_SCHEME.length))
     : uriOrPath;
 
-export const getParentDirectory = path => path.slice(0, path.lastIndexOf('/'));
-
 export const getBaseName = path => path.slice(path.lastIndexOf('/') + 1);
 
 export const removeExtension = path => path.replace(/\.[^./]*$/, '');
