@@ -2,6 +2,7 @@ import {
   checkReleaseBundle,
   compileBytecode,
   findForbiddenModules,
+  getHermescCommand,
 } from '../../scripts/nativeChecks/checkReleaseBundle';
 import {NODE_MODULES_DIRECTORY, copyNativeProject} from './temporaryProject';
 
@@ -45,6 +46,16 @@ test('rejects a bundle that Hermes cannot compile', () => {
   expect(() => compileBytecode(directory, 'index.bundle')).toThrow(
     'Invalid regular expression',
   );
+});
+
+test.each([
+  ['linux', 'x64', /linux64-bin.hermesc$/],
+  ['linux', 'arm64', /^qemu-x86_64$/],
+  ['darwin', 'arm64', /osx-bin.hermesc$/],
+])('on %s %s starts hermesc with %s', (platform, arch, expectedCommand) => {
+  const [command] = getHermescCommand('/app', {platform, arch});
+
+  expect(command).toMatch(expectedCommand);
 });
 
 test('reports react-native-web', () => {

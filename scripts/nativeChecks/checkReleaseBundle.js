@@ -21,17 +21,24 @@ export const findForbiddenModules = (rootDirectory, sources) =>
     .filter(source => FORBIDDEN_MODULE_PATTERN.test(source))
     .map(source => `Development module in the release bundle: ${source}`);
 
-/** Throws when Hermes rejects the bundle. */
-export const compileBytecode = (rootDirectory, bundlePath) =>
-  runCommand(
-    path.join(
-      rootDirectory,
-      'node_modules/hermes-compiler/hermesc',
-      HERMESC_PATHS[process.platform],
-    ),
-    ['-emit-binary', '-O', '-w', '-out', `${bundlePath}.hbc`, bundlePath],
+/** The only Linux build of hermesc is for x86-64, so other processors emulate it. */
+export const getHermescCommand = (rootDirectory, {platform, arch}) => [
+  ...(platform === 'linux' && arch !== 'x64' ? ['qemu-x86_64'] : []),
+  path.join(
     rootDirectory,
-  );
+    'node_modules/hermes-compiler/hermesc',
+    HERMESC_PATHS[platform],
+  ),
+];
+
+/** Throws when Hermes rejects the bundle. */
+export const compileBytecode = (rootDirectory, bundlePath) => {
+  const [command, ...commandArguments] = [
+    ...getHermescCommand(rootDirectory, process),
+    ...['-emit-binary', '-O', '-w', '-out', `${bundlePath}.hbc`, bundlePath],
+  ];
+  runCommand(command, commandArguments, rootDirectory);
+};
 
 /**
  * Bundles and compiles as the Gradle and Xcode release builds do.
