@@ -11,8 +11,8 @@ import {useLayout} from './useLayout';
 const NO_POSITION_ANCHOR = {disabled: true};
 
 function toRows({groups, columnCount, getItemKey}) {
-  return groups.flatMap(({title, items}) => [
-    ...(title ? [{key: `header:${title}`, title}] : []),
+  return groups.flatMap(({title, action, items}) => [
+    ...(title ? [{key: `header:${title}`, title, action}] : []),
     ...splitIntoBatches(items, columnCount).map(rowItems => ({
       key: `items:${getItemKey(rowItems[0])}`,
       items: rowItems,
@@ -23,7 +23,7 @@ function toRows({groups, columnCount, getItemKey}) {
 /**
  * A recycling list of cards under headings, with more columns on a tablet.
  * Other props go to `FlashList`.
- * @param {{title?: string, items: any[]}[]} props.groups
+ * @param {{title?: string, action?: object, items: any[]}[]} props.groups `action` goes to the `SectionHeader`.
  * @param {(item: any) => string} props.getItemKey Must keep its identity between renders.
  * @param {(title: string) => string} [props.formatTitle] Runs only for visible headings.
  */
@@ -43,10 +43,10 @@ export function GroupedList({
     [groups, columnCount, getItemKey],
   );
 
-  const renderRow = ({item: {title, items}}) =>
+  const renderRow = ({item: {title, action, items}}) =>
     title ? (
       <View style={styles.header}>
-        <SectionHeader title={formatTitle(title)} />
+        <SectionHeader title={formatTitle(title)} action={action} />
       </View>
     ) : (
       <View style={styles.row}>

@@ -5,13 +5,13 @@ export function countFilledSlots(pairs, slot) {
   return pairs.filter(pair => pair[`${slot}Uri`]).length;
 }
 
+export function countPairPhotos(pairs) {
+  return countFilledSlots(pairs, 'before') + countFilledSlots(pairs, 'after');
+}
+
 /** Counts empty slots, so an empty pair counts twice. */
 export function getMissingPhotoCount(pairs) {
-  return (
-    pairs.length * 2 -
-    countFilledSlots(pairs, 'before') -
-    countFilledSlots(pairs, 'after')
-  );
+  return pairs.length * 2 - countPairPhotos(pairs);
 }
 
 export function countDoneItems(checklistItems) {

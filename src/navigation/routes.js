@@ -1,13 +1,16 @@
 import {AnnotateScreen} from '../screens/Annotate/AnnotateScreen';
+import {BusinessProfileScreen} from '../screens/BusinessProfile/BusinessProfileScreen';
 import {CameraScreen} from '../screens/Camera/CameraScreen';
 import {ClientDetailScreen} from '../screens/ClientDetail/ClientDetailScreen';
 import {ClientsScreen} from '../screens/Clients/ClientsScreen';
-import {BusinessProfileScreen} from '../screens/BusinessProfile/BusinessProfileScreen';
 import {HomeScreen} from '../screens/Home/HomeScreen';
+import {IssueEditorScreen} from '../screens/IssueEditor/IssueEditorScreen';
+import {JobDetailScreen} from '../screens/JobDetail/JobDetailScreen';
 import {LicencesScreen} from '../screens/Licences/LicencesScreen';
 import {NewJobScreen} from '../screens/NewJob/NewJobScreen';
 import {PhotoViewerScreen} from '../screens/PhotoViewer/PhotoViewerScreen';
 import {PropertyDetailScreen} from '../screens/PropertyDetail/PropertyDetailScreen';
+import {RoomDetailScreen} from '../screens/RoomDetail/RoomDetailScreen';
 import {RoomLayoutScreen} from '../screens/RoomLayout/RoomLayoutScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {TemplateEditorScreen} from '../screens/TemplateEditor/TemplateEditorScreen';
@@ -20,6 +23,9 @@ export const ROUTES = {
   Home: HomeScreen,
   Annotate: AnnotateScreen,
   Camera: CameraScreen,
+  JobDetail: JobDetailScreen,
+  RoomDetail: RoomDetailScreen,
+  IssueEditor: IssueEditorScreen,
   PhotoViewer: PhotoViewerScreen,
   NewJob: NewJobScreen,
   Settings: SettingsScreen,

@@ -2,10 +2,13 @@ import {common, dates, errors, limits, validation} from './common';
 import {clientForms} from './clientForms';
 import {clients, properties} from './clients';
 import {home, jobCard, welcome} from './home';
+import {issueEditor} from './issueEditor';
+import {jobDetail} from './jobDetail';
 import {newJob} from './newJob';
 import {businessProfile, licences, settings} from './settings';
 import {annotate, camera, photos, photoViewer} from './photos';
 import {recovery, storage} from './storage';
+import {roomDetail} from './roomDetail';
 import {starterContent} from './starterContent';
 import {unlock} from './unlock';
 import {commonNotes, listEditor, templates} from './templates';
@@ -21,7 +24,9 @@ export const english = {
   home,
   businessProfile,
   clientForms,
+  issueEditor,
   jobCard,
+  jobDetail,
   licences,
   newJob,
   settings,
@@ -32,6 +37,7 @@ export const english = {
   photoViewer,
   properties,
   recovery,
+  roomDetail,
   starterContent,
   storage,
   unlock,

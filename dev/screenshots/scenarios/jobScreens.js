@@ -1,0 +1,100 @@
+import {buildSampleJob} from '../../sampleData/sampleRecords';
+import {seedFullJob} from '../../sampleData/seedFullJob';
+import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
+
+const withJob = selectJob => async services => {
+  const library = await seedSampleLibrary(services);
+  return {...library, job: selectJob(library)};
+};
+const seedDraft = withJob(({jobs}) => jobs.draft);
+const seedSent = withJob(({jobs}) => jobs.sent);
+
+const withNewJob = rooms => async services => {
+  const library = await seedSampleLibrary(services);
+  const job = buildSampleJob(library.properties.cottage, {daysAgo: 0, rooms});
+  await library.saveRecords({jobs: {[job.id]: job}});
+  return {...library, job};
+};
+const seedOneRoom = withNewJob([{name: 'Kitchen'}]);
+
+const openJob = ({navigate, seeded: {job}}) =>
+  navigate('JobDetail', {jobId: job.id});
+const openRoom =
+  index =>
+  ({navigate, seeded: {job}}) =>
+    navigate('RoomDetail', {jobId: job.id, roomId: job.rooms[index].id});
+const openIssue =
+  index =>
+  ({navigate, seeded: {job}}) =>
+    navigate('IssueEditor', {jobId: job.id, issueId: job.issues[index]?.id});
+const openNewIssue = openIssue(null);
+const press =
+  name =>
+  ({page}) =>
+    page.getByRole('button', {name}).first().click();
+const type =
+  (name, text) =>
+  ({page}) =>
+    page.getByRole('textbox', {name}).fill(text);
+
+async function scrollToEnd({page}) {
+  await page.getByRole('button', {name: 'More actions'}).hover();
+  await page.mouse.move(100, 300);
+  await page.mouse.wheel(0, 50000);
+}
+
+function createScenario(name, seed, ...steps) {
+  return {
+    name,
+    seed,
+    async run(app) {
+      for (const step of steps) {
+        await step(app);
+      }
+    },
+  };
+}
+
+const openMenu = press('More actions');
+
+export const scenarios = [
+  ['job-detail-draft', seedDraft, openJob],
+  ['job-detail-issues', seedDraft, openJob, scrollToEnd],
+  ['job-detail-sent', seedSent, openJob],
+  ['job-detail-new', seedOneRoom, openJob],
+  ['job-detail-empty', withNewJob([]), openJob],
+  ['job-detail-longest', seedFullJob, openJob],
+  ['job-detail-ticked', seedDraft, openJob, press('Tick all')],
+  ['job-detail-menu', seedDraft, openJob, openMenu],
+  ['job-detail-date', seedDraft, openJob, openMenu, press('Change visit date')],
+  ['job-detail-delete', seedDraft, openJob, openMenu, press('Delete job')],
+  ['job-detail-reorder', seedDraft, openJob, press('Reorder')],
+  ['job-detail-reorder-longest', seedFullJob, openJob, press('Reorder')],
+  ['room-detail-missing', seedDraft, openRoom(3)],
+  ['room-detail-finished', seedDraft, openRoom(0)],
+  ['room-detail-note', seedDraft, openRoom(0), scrollToEnd],
+  ['room-detail-new', seedOneRoom, openRoom(0)],
+  [
+    'room-detail-no-pairs',
+    withNewJob([{name: 'Bins', pairLabels: []}]),
+    openRoom(0),
+  ],
+  ['room-detail-longest', seedFullJob, openRoom(0)],
+  ['room-detail-second-pair', seedDraft, openRoom(0), press('Add pair')],
+  ['room-detail-menu', seedDraft, openRoom(0), openMenu],
+  ['room-detail-pair-menu', seedDraft, openRoom(0), press('Pair actions')],
+  ['room-detail-common-notes', seedDraft, openRoom(0), press('Common notes')],
+  [
+    'room-detail-note-error',
+    seedDraft,
+    openRoom(3),
+    type('Note', 'Dusted twice. '.repeat(150)),
+  ],
+  ['issue-editor-new', seedDraft, openNewIssue],
+  ['issue-editor-error', seedDraft, openNewIssue, press('Save issue')],
+  ['issue-editor-photo', seedDraft, openIssue(0)],
+  ['issue-editor-longest', seedFullJob, openIssue(0)],
+  ['issue-editor-limit', seedFullJob, openNewIssue],
+  ['issue-editor-rooms', seedDraft, openNewIssue, press('Room:')],
+  ['issue-editor-job-photos', seedDraft, openNewIssue, press('From this job')],
+].map(definition => createScenario(...definition));

@@ -1,0 +1,62 @@
+export const jobDetail = {
+  subtitle: '{{property}} · {{date}}',
+  ticks: 'Ticks',
+  fraction: '{{done}}/{{total}}',
+  progress: '{{name}}: {{done}} of {{total}}',
+  tickCount: '{{done}}/{{total}} ticks',
+  noteCount_one: '{{count}} note',
+  noteCount_other: '{{count}} notes',
+  issueCount_one: '{{count}} issue',
+  issueCount_other: '{{count}} issues',
+  pairCount: '{{count}} pairs',
+  rooms: 'Rooms',
+  addRoom: 'Add room',
+  reorder: 'Reorder',
+  reorderTitle: 'Reorder rooms',
+  reorderHint: 'Drag a room by its handle. The report follows this order.',
+  roomActions: 'Actions for {{name}}',
+  takePhoto: 'Take {{slot}} photo of {{name}}',
+  viewPhoto: 'View {{slot}} photo of {{name}}',
+  slotMissing: '{{photo}}, {{count}} missing',
+  emptyTitle: 'No rooms yet',
+  emptyMessage: 'Add each room or task that you want to show your client.',
+  noIssues:
+    'Record stains, damage or work you left out, so nothing is a surprise.',
+  nextStep: {
+    before: 'Before photos',
+    after: 'After photos',
+    preview: 'Preview report',
+  },
+  previewShort: 'Preview',
+  sentReports: 'Sent reports',
+  sentReportsHint: 'View or share again',
+  editTitle: 'Edit title',
+  titleLabel: 'Job title',
+  changeDate: 'Change visit date',
+  visitDate: 'Visit date',
+  copyStructure: 'Copy structure',
+  copied: 'New job for today, with the same rooms and checklists.',
+  saveLayout: {
+    action: 'Save rooms as property layout',
+    title: 'Replace the saved layout?',
+    message:
+      'The saved layout of {{property}} has {{rooms}}. This job’s rooms will take its place.',
+    confirm: 'Replace layout',
+    saved: 'Saved as the layout of {{property}}.',
+  },
+  saveTemplate: {
+    action: 'Save rooms as template',
+    label: 'Template name',
+    saved: 'Template saved.',
+  },
+  deleteJob: {
+    action: 'Delete job',
+    title: 'Delete this job?',
+    message_zero:
+      'Its rooms, ticks, notes and issues will be deleted. Reports you have sent stay in your history.',
+    message_one:
+      'Its photo, ticks, notes and issues will be deleted. Reports you have sent stay in your history.',
+    message_other:
+      'Its {{count}} photos, ticks, notes and issues will be deleted. Reports you have sent stay in your history.',
+  },
+};

@@ -1,0 +1,58 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Link from 'lucide-react-native/icons/link';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+
+import {useSheets} from '../../components/sheets/useSheets';
+import {countPairPhotos} from '../../domain/progress';
+import {usePhotoActions} from '../../hooks/usePhotoActions';
+import {JobPhotoSheet} from './JobPhotoSheet';
+
+/**
+ * Returns the ways to give the issue a photo, as menu items.
+ * @param form The result of `useIssueForm`.
+ */
+export function usePhotoSources(job, form) {
+  const {t} = useTranslation();
+  const {openSheet} = useSheets();
+  const {pickPhoto, takePhoto} = usePhotoActions(job.id);
+  const {issueId, roomId} = form.draft;
+
+  async function addOwnPhoto(choosePhoto) {
+    Keyboard.dismiss();
+    if (await form.prepareForPhoto()) {
+      await choosePhoto({issueId});
+    }
+  }
+
+  async function linkJobPhoto() {
+    const choice = await openSheet(JobPhotoSheet, {job, roomId});
+    if (choice) {
+      form.setFields({
+        roomId: roomId ?? choice.room.id,
+        photoPairId: choice.pair.id,
+        photoSlot: choice.slot,
+        removedPhotoUri: form.storedIssue?.photoUri ?? null,
+      });
+    }
+  }
+
+  return [
+    {
+      label: t('photos.camera'),
+      icon: Camera,
+      onPress: () => addOwnPhoto(takePhoto),
+    },
+    {
+      label: t('photos.library'),
+      icon: Images,
+      onPress: () => addOwnPhoto(pickPhoto),
+    },
+    countPairPhotos(job.photoPairs) > 0 && {
+      label: t('issueEditor.photo.fromJob'),
+      icon: Link,
+      onPress: linkJobPhoto,
+    },
+  ].filter(Boolean);
+}

@@ -1,0 +1,126 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Chip} from '../../components/Chip';
+import {ProgressBar} from '../../components/ProgressBar';
+import {StatusChip} from '../../components/StatusChip';
+import {
+  countDoneItems,
+  countFilledSlots,
+  getMissingPhotoCount,
+} from '../../domain/progress';
+import {PHOTO_SLOTS} from '../../domain/schemas';
+import {useTickAll} from '../../hooks/useTickAll';
+import {sizes, spacing} from '../../theme';
+
+function ProgressMeter({name, done, total}) {
+  const {t} = useTranslation();
+  if (total === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.meter}>
+      <View aria-hidden style={styles.meterText}>
+        <AppText variant="detail" color="textMuted">
+          {name}
+        </AppText>
+        <AppText variant="label" color="textStrong">
+          {t('jobDetail.fraction', {done, total})}
+        </AppText>
+      </View>
+      <ProgressBar
+        label={t('jobDetail.progress', {name, done, total})}
+        fraction={done / total}
+      />
+    </View>
+  );
+}
+
+export function JobSummary({job}) {
+  const {t} = useTranslation();
+  const {photoPairs, checklistItems, rooms, issues} = job;
+  const tickAll = useTickAll(job.id, checklistItems);
+  const doneCount = countDoneItems(checklistItems);
+  const missingCount = getMissingPhotoCount(photoPairs);
+  const counts = [
+    t('jobDetail.noteCount', {count: rooms.filter(room => room.note).length}),
+    t('jobDetail.issueCount', {count: issues.length}),
+  ];
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <AppText variant="bodyStrong" style={styles.title}>
+          {job.title}
+        </AppText>
+        <StatusChip status={job.status} />
+      </View>
+      {photoPairs.length + checklistItems.length > 0 && (
+        <View style={styles.meters}>
+          {PHOTO_SLOTS.map(slot => (
+            <ProgressMeter
+              key={slot}
+              name={t(`common.slot.${slot}`)}
+              done={countFilledSlots(photoPairs, slot)}
+              total={photoPairs.length}
+            />
+          ))}
+          <ProgressMeter
+            name={t('jobDetail.ticks')}
+            done={doneCount}
+            total={checklistItems.length}
+          />
+        </View>
+      )}
+      <View style={[styles.row, styles.footer]}>
+        <View style={styles.counts}>
+          {missingCount > 0 && (
+            <Chip
+              tone="alert"
+              label={t('common.missingCount', {count: missingCount})}
+            />
+          )}
+          <AppText variant="detail" color="textMuted">
+            {counts.join(' · ')}
+          </AppText>
+        </View>
+        {doneCount < checklistItems.length && (
+          <Button
+            variant="tonal"
+            isCompact
+            icon={CheckCheck}
+            label={t('roomDetail.checklist.tickAll')}
+            onPress={tickAll}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md, padding: spacing.md},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  title: {flex: 1, minWidth: 0},
+  meters: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  meter: {flexGrow: 1, flexBasis: 0, justifyContent: 'flex-end', gap: 6},
+  meterText: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  footer: {minHeight: sizes.touchTarget},
+  counts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+});

@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+
+import {ActionPanel} from '../../components/ActionPanel';
+import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
+import {useLayout} from '../../components/useLayout';
+import {getNextStep} from '../../domain/progress';
+
+/** Below this width, the two full labels do not fit side by side. */
+const FULL_LABEL_WIDTH = 360;
+
+export function NextStepPanel({job, onAddRoom}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {width} = useLayout();
+  const nextStep = getNextStep(job);
+  const previewLabel = t('jobDetail.nextStep.preview');
+  const openPreview = () =>
+    navigation.navigate('ReportPreview', {jobId: job.id});
+
+  if (job.rooms.length === 0) {
+    return (
+      <ActionPanel>
+        <Button
+          icon={Plus}
+          label={t('jobDetail.addRoom')}
+          onPress={onAddRoom}
+        />
+      </ActionPanel>
+    );
+  }
+  if (nextStep === 'preview') {
+    return (
+      <ActionPanel>
+        <Button icon={FileText} label={previewLabel} onPress={openPreview} />
+      </ActionPanel>
+    );
+  }
+  return (
+    <ActionPanel>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          aria-label={previewLabel}
+          label={
+            width < FULL_LABEL_WIDTH
+              ? t('jobDetail.previewShort')
+              : previewLabel
+          }
+          onPress={openPreview}
+        />
+        <Button
+          icon={Camera}
+          label={t(`jobDetail.nextStep.${nextStep}`)}
+          onPress={() =>
+            navigation.navigate('Camera', {jobId: job.id, slot: nextStep})
+          }
+        />
+      </ButtonRow>
+    </ActionPanel>
+  );
+}

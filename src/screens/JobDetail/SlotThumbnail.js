@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {PhotoLabel} from '../../components/PhotoLabel';
+import {PhotoSlot} from '../../components/PhotoSlot';
+import {Touchable} from '../../components/Touchable';
+import {useDisplayUri} from '../../hooks/useLibrary';
+import {usePhotoActions} from '../../hooks/usePhotoActions';
+import {colors, radius, spacing} from '../../theme';
+
+/**
+ * Opens the camera when the slot of `pair` is empty, and the room otherwise.
+ * @param {number} props.missingCount The room's empty slots of this kind.
+ */
+export function SlotThumbnail({
+  room,
+  pair,
+  slot,
+  missingCount,
+  isLarge,
+  onOpenRoom,
+}) {
+  const {t} = useTranslation();
+  const getDisplayUri = useDisplayUri();
+  const {takePhoto} = usePhotoActions(room.jobId);
+  const uri = pair[`${slot}AnnotatedUri`] ?? pair[`${slot}Uri`];
+  const slotName = t(`common.slot.${slot}`);
+  const photo = t(uri ? 'jobDetail.viewPhoto' : 'jobDetail.takePhoto', {
+    slot: slotName,
+    name: room.name,
+  });
+
+  return (
+    <Touchable
+      aria-label={
+        missingCount > 0
+          ? t('jobDetail.slotMissing', {photo, count: missingCount})
+          : photo
+      }
+      onPress={uri ? onOpenRoom : () => takePhoto({pairId: pair.id, slot})}
+      style={isLarge ? styles.large : styles.small}>
+      <PhotoSlot uri={getDisplayUri(uri)} style={styles.slot} />
+      {isLarge && <PhotoLabel text={slotName} />}
+      {missingCount > 0 && (
+        <View style={styles.badge}>
+          <AppText
+            variant="captionStrong"
+            color="textStrong"
+            maxFontSizeMultiplier={1.3}>
+            {missingCount > 1 ? missingCount : '!'}
+          </AppText>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  small: {width: 68, height: 60},
+  large: {flex: 1, aspectRatio: 4 / 3},
+  slot: {flex: 1},
+  badge: {
+    position: 'absolute',
+    top: -6,
+    right: -4,
+    minWidth: 20,
+    minHeight: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.full,
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,88 @@
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {addPhotoPair, getRoomPairs} from '../../domain/photoPairs';
+import {PHOTO_SLOTS} from '../../domain/schemas';
+import {useEditJob} from '../../hooks/useEditJob';
+import {spacing} from '../../theme';
+import {PairPager} from './PairPager';
+import {PairToolbar} from './PairToolbar';
+import {SlotButtons} from './SlotButtons';
+
+function findEmptySlot(pair) {
+  return PHOTO_SLOTS.find(slot => !pair[`${slot}Uri`]);
+}
+
+/** The room's pairs, opened at the first that misses a photo. The buttons act on the visible pair. */
+export function PairSection({job, room}) {
+  const {t} = useTranslation();
+  const {applyEdit} = useEditJob(job.id);
+  const pairs = getRoomPairs(job, room.id);
+  const [selectedIndex, setSelectedIndex] = useState(() =>
+    Math.max(0, pairs.findIndex(findEmptySlot)),
+  );
+  const pairIndex = Math.min(selectedIndex, pairs.length - 1);
+  const pair = pairs[pairIndex];
+
+  function addPair() {
+    setSelectedIndex(pairs.length);
+    applyEdit(addPhotoPair, {roomId: room.id});
+  }
+
+  if (!pair) {
+    return (
+      <Card style={styles.empty}>
+        <AppText color="textMuted" align="center">
+          {t('roomDetail.pair.none')}
+        </AppText>
+        <Button
+          variant="tonal"
+          icon={Plus}
+          label={t('roomDetail.pair.add')}
+          onPress={addPair}
+        />
+      </Card>
+    );
+  }
+  return (
+    <View style={styles.section}>
+      <PairPager
+        job={job}
+        pairs={pairs}
+        pairIndex={pairIndex}
+        onPairIndexChange={setSelectedIndex}
+      />
+      <View style={styles.buttons}>
+        {PHOTO_SLOTS.map(slot => (
+          <SlotButtons
+            key={slot}
+            jobId={job.id}
+            pair={pair}
+            slot={slot}
+            isMainAction={slot === findEmptySlot(pair)}
+          />
+        ))}
+      </View>
+      <PairToolbar
+        jobId={job.id}
+        pair={pair}
+        position={t('roomDetail.pair.position', {
+          position: pairIndex + 1,
+          total: pairs.length,
+        })}
+        onAddPair={addPair}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.sm},
+  buttons: {flexDirection: 'row', gap: spacing.sm},
+  empty: {gap: spacing.md, marginBottom: spacing.sm},
+});
