@@ -9,6 +9,7 @@ import {Banner} from './Banner';
 
 const APPEARANCES = {
   unlocked: {tone: 'accent', icon: CircleCheck},
+  alreadyUnlocked: {tone: 'accent', icon: CircleCheck},
   pending: {tone: 'info', icon: Hourglass},
   notOwned: {tone: 'info'},
   cancelled: {tone: 'info'},

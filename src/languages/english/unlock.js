@@ -22,6 +22,7 @@ export const unlock = {
   restoring: 'Looking for your purchase',
   outcome: {
     unlocked: 'Your purchase is restored.',
+    alreadyUnlocked: 'Unlimited reports are unlocked on this device.',
     pending:
       'Waiting for approval. Reports unlock by themselves once the store confirms your payment.',
     notOwned:

@@ -43,8 +43,8 @@ function RestoreRow() {
   const {unlocked, lastRestoreAt} = useSelector(selectEntitlement);
   const {runningName, outcome, startRequest, retryRequest} = useStoreRequest();
   const isRestoring = runningName === 'restore';
-  // "Nothing to restore" and "Waiting for approval" are obsolete once the app is unlocked.
-  const isObsolete =
+  // "Nothing to restore" and "Waiting for approval" would contradict the row above.
+  const isAlreadyUnlocked =
     unlocked && ['notOwned', 'pending'].includes(outcome?.status);
 
   function getSubtitle() {
@@ -70,8 +70,11 @@ function RestoreRow() {
         aria-busy={isRestoring}
         onPress={() => !isRestoring && startRequest('restore')}
       />
-      {outcome && !isObsolete && (
-        <StoreNotice outcome={outcome} onRetry={retryRequest} />
+      {outcome && (
+        <StoreNotice
+          outcome={isAlreadyUnlocked ? {status: 'alreadyUnlocked'} : outcome}
+          onRetry={retryRequest}
+        />
       )}
     </>
   );
