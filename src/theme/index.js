@@ -43,6 +43,23 @@ export const markColors = {
   white: {mark: colors.paper, text: colors.onAccent},
 };
 
+/** The report is printed on white. */
+export const reportColors = {
+  paper: colors.paper,
+  text: '#1B1F1D',
+  muted: '#5B635F',
+  accent: '#0B7A54',
+  tint: '#F0F6F3',
+  mat: '#EEF0EF',
+  rule: '#D8DEDB',
+  issueTypes: {
+    stain: {color: '#7A4B00', background: '#FDF0D5'},
+    damage: {color: '#A31D1D', background: '#FDE8E8'},
+    excluded: {color: '#48504C', background: '#ECEFED'},
+    attention: {color: '#174E8C', background: '#E3EEFB'},
+  },
+};
+
 /** Each weight is its own family, named as its file, which both platforms resolve. */
 export const fonts = {
   regular: 'PlusJakartaSans-Regular',

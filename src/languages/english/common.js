@@ -61,6 +61,7 @@ export const dates = {
   tomorrow: 'Tomorrow',
   patterns: {
     short: 'd MMM',
+    shortWithTime: 'd MMM, HH:mm',
     long: 'd MMMM yyyy',
     weekday: 'EEEE d MMMM',
     weekdayAndYear: 'EEEE d MMMM yyyy',

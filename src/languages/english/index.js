@@ -7,6 +7,7 @@ import {jobDetail} from './jobDetail';
 import {newJob} from './newJob';
 import {businessProfile, licences, settings} from './settings';
 import {annotate, camera, photos, photoViewer} from './photos';
+import {report, reportHistory, reportPreview, reportViewer} from './report';
 import {recovery, storage} from './storage';
 import {roomDetail} from './roomDetail';
 import {starterContent} from './starterContent';
@@ -38,6 +39,10 @@ export const english = {
   properties,
   recovery,
   roomDetail,
+  report,
+  reportHistory,
+  reportPreview,
+  reportViewer,
   starterContent,
   storage,
   unlock,
