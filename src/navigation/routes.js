@@ -12,6 +12,9 @@ import {PhotoViewerScreen} from '../screens/PhotoViewer/PhotoViewerScreen';
 import {PropertyDetailScreen} from '../screens/PropertyDetail/PropertyDetailScreen';
 import {RoomDetailScreen} from '../screens/RoomDetail/RoomDetailScreen';
 import {RoomLayoutScreen} from '../screens/RoomLayout/RoomLayoutScreen';
+import {ReportHistoryScreen} from '../screens/ReportHistory/ReportHistoryScreen';
+import {ReportPreviewScreen} from '../screens/ReportPreview/ReportPreviewScreen';
+import {ReportViewerScreen} from '../screens/ReportViewer/ReportViewerScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {TemplateEditorScreen} from '../screens/TemplateEditor/TemplateEditorScreen';
 import {TemplateRoomScreen} from '../screens/TemplateRoom/TemplateRoomScreen';
@@ -28,6 +31,9 @@ export const ROUTES = {
   IssueEditor: IssueEditorScreen,
   PhotoViewer: PhotoViewerScreen,
   NewJob: NewJobScreen,
+  ReportHistory: ReportHistoryScreen,
+  ReportPreview: ReportPreviewScreen,
+  ReportViewer: ReportViewerScreen,
   Settings: SettingsScreen,
   Unlock: UnlockScreen,
   ClientDetail: ClientDetailScreen,

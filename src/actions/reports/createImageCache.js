@@ -1,0 +1,78 @@
+import {createTemporaryDirectory} from '../../store/temporaryFiles';
+import {createId} from '../../utils/createId';
+import {isDiskFullError} from '../../utils/UserError';
+
+/** Holds the downscaled copies of one report's images, and its other temporary files. */
+export function createImageCache({services, files}) {
+  const {fileSystem, imageProcessor} = services;
+  const copies = new Map();
+  let directory = null;
+  let isDisposed = false;
+
+  async function createPath(extension) {
+    // The system may empty the cache at any time.
+    if (!directory || !(await fileSystem.exists(directory))) {
+      directory = await createTemporaryDirectory(fileSystem);
+    }
+    return `${directory}/${createId()}.${extension}`;
+  }
+
+  async function resizeImage(uri, encoding) {
+    try {
+      const sourcePath = files.getPath(uri);
+      return await imageProcessor.resizeImage({sourcePath, ...encoding});
+    } catch (error) {
+      if (isDiskFullError(error)) {
+        throw error;
+      }
+      return null;
+    }
+  }
+
+  async function createCopy(uri, {encodings, maxBytes}) {
+    for (const [index, encoding] of encodings.entries()) {
+      const image = await resizeImage(uri, encoding);
+      if (!image) {
+        return null;
+      }
+      if (image.size <= maxBytes || index === encodings.length - 1) {
+        const {format} = encoding;
+        const path = await createPath(format === 'png' ? 'png' : 'jpg');
+        await fileSystem.moveFile(image.path, path);
+        return {...image, path, mimeType: `image/${format}`};
+      }
+      await fileSystem.remove(image.path);
+    }
+  }
+
+  /** Never rejects: a later launch removes a directory that remains. */
+  async function dispose() {
+    isDisposed = true;
+    if (directory) {
+      await fileSystem.remove(directory).catch(() => {});
+    }
+  }
+
+  return {
+    createPath,
+    dispose,
+
+    /**
+     * Resolves to a copy in the first of `encodings` that fits `maxBytes`, or to null for an unreadable image.
+     * @returns {Promise<?{path, width, height, size, mimeType}>}
+     */
+    async getCopy(uri, {encodings, maxBytes = Infinity}) {
+      const key = `${encodings[0].maxEdge}/${uri}`;
+      const cached = copies.get(key);
+      if (cached?.size <= maxBytes && (await fileSystem.exists(cached.path))) {
+        return cached;
+      }
+      const copy = await createCopy(uri, {encodings, maxBytes});
+      copies.set(key, copy);
+      if (isDisposed) {
+        await dispose();
+      }
+      return copy;
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import {t} from '../../languages/i18n';
+import {getReportFileName, getReportMessage} from '../../report/message';
+import {selectBusinessProfile} from '../../store/selectors';
+import {createTemporaryDirectory} from '../../store/temporaryFiles';
+import {assertNotCancelled} from '../../utils/cancellation';
+import {UserError} from '../../utils/UserError';
+import {commitChanges} from '../commitChanges';
+import {selectNextReportNumber, selectReport} from './reportSelectors';
+
+async function openChannel(shareService, {channel, recipient, ...request}) {
+  if (channel === 'mail') {
+    const outcome = await shareService.composeMail({...request, recipient});
+    if (outcome !== 'unavailable') {
+      return {outcome, channel};
+    }
+  }
+  return {outcome: await shareService.shareFile(request), channel: 'share'};
+}
+
+/**
+ * Hands a named copy of a report's PDF to the mail composer or the share sheet.
+ * After a completed share the copy stays, since the other app reads it later.
+ * @param {'mail' | 'share'} options.channel Mail falls back to the share sheet without an account.
+ * @param {Function} [options.onOpen] Called just before the system's sheet opens.
+ * @returns {Promise<{outcome: 'completed' | 'cancelled', channel: string}>} With the channel that was used.
+ */
+export const deliverReport =
+  (report, {channel, recipient = null, signal, onOpen}) =>
+  async (_dispatch, getState, {services, files}) => {
+    const {fileSystem, shareService} = services;
+    const directory = await createTemporaryDirectory(fileSystem);
+    let result;
+    try {
+      const path = `${directory}/${getReportFileName(report)}`;
+      await fileSystem.copyFile(files.getPath(report.pdfUri), path);
+      assertNotCancelled(signal);
+      onOpen?.();
+      result = await openChannel(shareService, {
+        channel,
+        recipient,
+        path,
+        mimeType: 'application/pdf',
+        ...getReportMessage(
+          report,
+          selectBusinessProfile(getState())?.companyName,
+        ),
+      });
+      return result;
+    } finally {
+      if (result?.outcome !== 'completed') {
+        await fileSystem.remove(directory).catch(() => {});
+      }
+    }
+  };
+
+export const hasStoredPdf =
+  report =>
+  async (_dispatch, _getState, {services, files}) =>
+    Boolean(report.pdfUri) &&
+    services.fileSystem.exists(files.getPath(report.pdfUri));
+
+/** Shares a stored report again, which is never gated or counted. See `deliverReport`. */
+export const shareStoredReport =
+  ({reportId, channel}) =>
+  async (dispatch, getState) => {
+    const report = selectReport(getState(), reportId);
+    if (!(await dispatch(hasStoredPdf(report)))) {
+      throw new UserError(`Report ${reportId} has no file ${report.pdfUri}`, {
+        userMessage: t('reportViewer.missingFile'),
+      });
+    }
+    return dispatch(
+      deliverReport(report, {channel, recipient: report.recipientEmail}),
+    );
+  };
+
+/** Its number is never used again, and a free send is not refunded. */
+export const deleteReport = reportId => (dispatch, getState) =>
+  dispatch(
+    commitChanges({
+      reports: {[reportId]: null},
+      appSettings: {nextReportNumber: selectNextReportNumber(getState())},
+    }),
+  );

@@ -1,0 +1,41 @@
+import FileCheck from 'lucide-react-native/icons/file-check';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {ListRow} from '../../components/ListRow';
+import {formatReportName} from '../../report/message';
+import {formatDate} from '../../utils/dates';
+
+export function ReportRow({report, onPress}) {
+  const {t} = useTranslation();
+  const {clientName, propertyLabel, recipientEmail, sentAt} = report;
+  const delivery = recipientEmail
+    ? t('reportHistory.sentTo', {recipient: recipientEmail})
+    : t('reportHistory.shared');
+  const details = [
+    formatReportName(report.reportNumber),
+    sentAt && formatDate(sentAt, 'shortWithTime'),
+  ];
+  return (
+    <ListRow
+      icon={FileCheck}
+      tone="accent"
+      title={
+        [clientName, propertyLabel].filter(Boolean).join(' · ') ||
+        t('report.name')
+      }
+      subtitle={delivery}
+      onPress={onPress}
+      style={styles.row}>
+      <AppText variant="caption" color="textMuted" style={styles.details}>
+        {details.filter(Boolean).join(' · ')}
+      </AppText>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexGrow: 1},
+  details: {marginTop: 2},
+});

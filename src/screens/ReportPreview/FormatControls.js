@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {LAYOUTS, PAPERS} from '../../domain/schemas';
+import {spacing} from '../../theme';
+
+const CHOICES = {paper: PAPERS, layout: LAYOUTS};
+
+/** @param {{paper: string, layout: string}} props.format */
+export function FormatControls({format, onChange}) {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.row}>
+      {Object.entries(CHOICES).map(([name, values]) => (
+        <SegmentedControl
+          key={name}
+          label={t(`reportPreview.${name}`)}
+          options={values.map(value => ({
+            value,
+            label: t(`common.${name}.${value}`),
+          }))}
+          value={format[name]}
+          onChange={value => onChange({...format, [name]: value})}
+          style={styles[name]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: spacing.sm},
+  paper: {flexGrow: 1},
+  layout: {flexGrow: 2, flexShrink: 1},
+});

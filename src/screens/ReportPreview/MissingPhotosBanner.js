@@ -1,0 +1,82 @@
+import {useNavigation} from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import Eraser from 'lucide-react-native/icons/eraser';
+import {useTranslation} from 'react-i18next';
+
+import {editJob} from '../../actions/jobs';
+import {Banner} from '../../components/Banner';
+import {useSheets} from '../../components/sheets/useSheets';
+import {deletePhotoPairs} from '../../domain/photoPairs';
+import {getMissingPhotoCount, getPairsMissingSlot} from '../../domain/progress';
+import {PHOTO_SLOTS} from '../../domain/schemas';
+import {useRunAction} from '../../hooks/useRunAction';
+
+function getEmptyPairIds(job) {
+  return job.photoPairs
+    .filter(pair => !pair.beforeUri && !pair.afterUri)
+    .map(pair => pair.id);
+}
+
+export function MissingPhotosBanner({job}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useRunAction();
+  const {openMenu} = useSheets();
+  const count = getMissingPhotoCount(job.photoPairs);
+  if (count === 0) {
+    return null;
+  }
+
+  const message = t('reportPreview.missing.message', {count});
+  const emptyPairCount = getEmptyPairIds(job).length;
+  const gaps = PHOTO_SLOTS.map(slot => ({
+    slot,
+    pairs: getPairsMissingSlot(job, slot),
+  })).filter(({pairs}) => pairs.length > 0);
+
+  function openCamera({slot, pairs}) {
+    const params =
+      pairs.length === 1
+        ? {target: {pairId: pairs[0].id, slot}}
+        : {slot, returnsToCaller: true};
+    navigation.navigate('Camera', {jobId: job.id, ...params});
+  }
+
+  const removeEmptyPairs = () =>
+    runAction(
+      editJob(job.id, current =>
+        deletePhotoPairs(current, {pairIds: getEmptyPairIds(current)}),
+      ),
+    );
+
+  const showChoices = () =>
+    openMenu({
+      title: message,
+      message: t('reportPreview.missing.explanation'),
+      items: [
+        ...gaps.map(gap => ({
+          icon: Camera,
+          label: t(`reportPreview.missing.${gap.slot}`, {
+            count: gap.pairs.length,
+          }),
+          onPress: () => openCamera(gap),
+        })),
+        emptyPairCount > 0 && {
+          icon: Eraser,
+          label: t('reportPreview.missing.removeEmpty', {
+            count: emptyPairCount,
+          }),
+          onPress: removeEmptyPairs,
+        },
+      ],
+    });
+
+  const action =
+    count === 1
+      ? {
+          label: t('reportPreview.missing.take'),
+          onPress: () => openCamera(gaps[0]),
+        }
+      : {label: t('reportPreview.missing.fix'), onPress: showChoices};
+  return <Banner message={message} action={action} />;
+}

@@ -1,0 +1,118 @@
+import {useNavigation} from '@react-navigation/native';
+import FileX from 'lucide-react-native/icons/file-x';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {
+  selectRepeatedReport,
+  selectReportNumber,
+} from '../../actions/reports/reportSelectors';
+import {Header} from '../../components/Header';
+import {Screen} from '../../components/Screen';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector';
+import {useServices} from '../../hooks/useServices';
+import {formatByteCount} from '../../utils/formatByteCount';
+import {getUserMessage} from '../../utils/UserError';
+import {FormatControls} from './FormatControls';
+import {PreviewLayout} from './PreviewLayout';
+import {PreviewNotices} from './PreviewNotices';
+import {PreviewProblem} from './PreviewProblem';
+import {ProgressCard} from './ProgressCard';
+import {SendActions} from './SendActions';
+import {useImageCache} from './useImageCache';
+import {useReportPreview} from './useReportPreview';
+import {useSendReport} from './useSendReport';
+
+/** @param props.source The result of `selectReportSource` for a job with rooms. */
+export function ReportPreview({source, format, onFormatChange, onRetry}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {HtmlView} = useServices();
+  const imageCache = useImageCache();
+  const options = {jobId: source.records.job.id, ...format};
+  const reportNumber = useFocusedSelector(state =>
+    selectReportNumber(state, options),
+  );
+  const repeatedReport = useFocusedSelector(state =>
+    selectRepeatedReport(state, options),
+  );
+  const {preview, progress, error, unreadableUris} = useReportPreview({
+    source,
+    imageCache,
+    reportNumber,
+    ...format,
+  });
+  const {send, cancel, phase} = useSendReport({...options, imageCache});
+  const [viewError, setViewError] = useState(null);
+
+  if (error || viewError) {
+    return (
+      <PreviewProblem
+        icon={FileX}
+        tone="danger"
+        title={t('reportPreview.failedTitle')}
+        message={getUserMessage(error ?? viewError)}
+        actionLabel={t('common.tryAgain')}
+        onAction={onRetry}
+      />
+    );
+  }
+
+  const summary =
+    preview &&
+    t('reportPreview.summary', {
+      count: preview.pageCount,
+      size: formatByteCount(preview.estimatedBytes),
+    });
+  const pages = (
+    <>
+      {preview && (
+        <HtmlView
+          path={preview.htmlPath}
+          accessibilityLabel={t('reportPreview.pages')}
+          onError={setViewError}
+          style={styles.pages}
+        />
+      )}
+      {!preview && phase === 'idle' && (
+        <ProgressCard
+          title={t('reportPreview.preparing')}
+          progress={progress}
+          onCancel={navigation.goBack}
+        />
+      )}
+      {phase === 'creating' && (
+        <ProgressCard
+          title={t('reportPreview.creatingPdf')}
+          onCancel={cancel}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen>
+      <Header title={t('reportPreview.title')} subtitle={summary} />
+      <PreviewLayout
+        controls={
+          <>
+            <FormatControls format={format} onChange={onFormatChange} />
+            <PreviewNotices source={source} unreadableUris={unreadableUris} />
+          </>
+        }
+        pages={pages}
+        actions={
+          <SendActions
+            isRepeated={Boolean(repeatedReport)}
+            isDisabled={!preview || phase !== 'idle'}
+            onSend={send}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pages: {flex: 1},
+});

@@ -1,0 +1,79 @@
+import {useEffect, useEffectEvent, useMemo, useState} from 'react';
+import {useDispatch} from 'react-redux';
+
+import {prepareImages} from '../../actions/reports/prepareImages';
+import {markJobReady, writePreview} from '../../actions/reports/previewReport';
+
+/** Prepares the images once for each content; a change of the job's status does not repeat it. */
+function usePreparedReport(source, imageCache) {
+  const dispatch = useDispatch();
+  const contentKey = useMemo(() => JSON.stringify(source.content), [source]);
+  const [result, setResult] = useState({});
+  const prepare = useEffectEvent(options =>
+    dispatch(prepareImages(source, options)),
+  );
+
+  useEffect(() => {
+    const abortController = new AbortController();
+    const {signal} = abortController;
+    const update = fields =>
+      !signal.aborted && setResult({contentKey, ...fields});
+    prepare({
+      imageCache,
+      signal,
+      onProgress: progress => update({progress}),
+    }).then(
+      prepared => update({prepared}),
+      error => update({error}),
+    );
+    return () => abortController.abort();
+  }, [contentKey, imageCache]);
+
+  return result.contentKey === contentKey ? result : {};
+}
+
+/**
+ * Renders the preview, and moves a draft to ready once that succeeds.
+ * @returns {{progress?, error?, unreadableUris: string[], preview?: {htmlPath, pageCount, estimatedBytes}}}
+ */
+export function useReportPreview({
+  source,
+  imageCache,
+  paper,
+  layout,
+  reportNumber,
+}) {
+  const dispatch = useDispatch();
+  const jobId = source.records.job.id;
+  const {prepared, progress, error} = usePreparedReport(source, imageCache);
+  const [result, setResult] = useState({});
+
+  useEffect(() => {
+    if (!prepared) {
+      return undefined;
+    }
+    let isCurrent = true;
+    dispatch(
+      writePreview(prepared, {imageCache, paper, layout, reportNumber}),
+    ).then(
+      preview => {
+        if (isCurrent) {
+          setResult({prepared, preview});
+          dispatch(markJobReady(jobId));
+        }
+      },
+      writeError => isCurrent && setResult({prepared, error: writeError}),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [dispatch, imageCache, jobId, layout, paper, prepared, reportNumber]);
+
+  const written = prepared && result.prepared === prepared ? result : {};
+  return {
+    progress,
+    preview: written.preview,
+    error: error ?? written.error,
+    unreadableUris: prepared?.unreadableUris ?? [],
+  };
+}
