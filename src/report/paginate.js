@@ -15,7 +15,7 @@
  */
 
 /** A section that would be split moves to the next page if it leaves at most this fraction empty. */
-const MAX_EMPTY_FRACTION = 0.42;
+const MAX_EMPTY_FRACTION = 0.6;
 
 /** Returns the height of `blocks` from the top of a page. */
 export function getStackHeight(blocks) {

@@ -14,9 +14,10 @@ export const SCREEN_GUTTER = 32;
 
 const {text, muted, accent, tint, mat, rule, paper: white} = reportColors;
 
+/** Nothing waits for the font, and without `swap` text is invisible while it loads. */
 const FONT_RULES = Object.values(fontData.faces).map(
   ({weight, base64}) =>
-    `@font-face{font-family:Report;font-weight:${weight};src:url(data:font/ttf;base64,${base64})}`,
+    `@font-face{font-family:Report;font-display:swap;font-weight:${weight};src:url(data:font/ttf;base64,${base64})}`,
 );
 
 const TEXT_RULES = Object.entries(TEXT_STYLES).map(
@@ -46,9 +47,9 @@ img{display:block}
 .ruled{padding-bottom:6pt;border-bottom:1.5pt solid ${accent}}
 .frame{position:relative;display:flex;align-items:center;justify-content:center;overflow:hidden;border-radius:8pt;background:${mat}}
 .frame img{position:absolute}
-.half-page{display:flex;justify-content:center;align-items:center}
+.half-page{display:flex;justify-content:center}
 .pill,.chip{display:block;border-radius:10pt;font-weight:700;line-height:${CHIP_SIZE.height}pt;white-space:nowrap}
-.pill{position:absolute;top:8pt;left:8pt;padding:0 9pt;color:${white};font-size:9.5pt;letter-spacing:.05em}
+.pill{position:absolute;padding:0 9pt;border:.75pt solid ${white};line-height:18pt;color:${white};font-size:9.5pt;letter-spacing:.05em}
 .pill.before{background:${text}}
 .pill.after{background:${accent}}
 .chip{width:${CHIP_SIZE.width}pt;font-size:9.5pt;text-align:center;word-spacing:${WORD_SPACING}em}
@@ -81,7 +82,7 @@ body{width:${width}pt}
 const PREVIEW_RULES = `
 html{background:${colors.background}}
 body{margin:0 auto}
-.page{margin-bottom:${SCREEN_GUTTER}px;border-radius:8pt}`;
+.page{margin-bottom:calc(${PAGE_BOTTOM_CLEARANCE}pt + ${SCREEN_GUTTER}px);border-radius:8pt;box-shadow:0 ${PAGE_BOTTOM_CLEARANCE}pt ${white}}`;
 
 export function getStyleSheet({paper, isPreview}) {
   return [

@@ -7,14 +7,21 @@ import {UserError} from '../../utils/UserError';
 import {commitChanges} from '../commitChanges';
 import {selectNextReportNumber, selectReport} from './reportSelectors';
 
-async function openChannel(shareService, {channel, recipient, ...request}) {
-  if (channel === 'mail') {
-    const outcome = await shareService.composeMail({...request, recipient});
-    if (outcome !== 'unavailable') {
-      return {outcome, channel};
-    }
+async function openChannel(
+  shareService,
+  {channel, recipient, message, ...file},
+) {
+  if (channel === 'share') {
+    // The iOS share sheet treats a message as a second item beside the PDF.
+    return {outcome: await shareService.shareFile(file), channel};
   }
-  return {outcome: await shareService.shareFile(request), channel: 'share'};
+  const outcome = await shareService.composeMail({...file, message, recipient});
+  return outcome === 'unavailable'
+    ? {
+        outcome: await shareService.shareFile({...file, message}),
+        channel: 'share',
+      }
+    : {outcome, channel};
 }
 
 /**
@@ -54,10 +61,14 @@ export const deliverReport =
   };
 
 export const hasStoredPdf =
-  report =>
-  async (_dispatch, _getState, {services, files}) =>
-    Boolean(report.pdfUri) &&
-    services.fileSystem.exists(files.getPath(report.pdfUri));
+  ({pdfUri}) =>
+  async (_dispatch, _getState, {services: {fileSystem}, files}) => {
+    const path = files.getPath(pdfUri);
+    return (
+      (await fileSystem.exists(path)) &&
+      (await fileSystem.getFileSize(path)) > 0
+    );
+  };
 
 /** Shares a stored report again, which is never gated or counted. See `deliverReport`. */
 export const shareStoredReport =

@@ -60,7 +60,7 @@ export function createChecklistBlocks(checklist, {area}) {
     ]);
   return splitIntoBatches(checklist, 2).map((items, index) => ({
     ...alignElements(items.map(layOutItem)),
-    gap: index === 0 ? BLOCK_GAP : 3,
+    gap: index === 0 ? BLOCK_GAP : 4.5,
   }));
 }
 

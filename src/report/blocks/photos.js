@@ -13,6 +13,9 @@ const MIN_FRAME_RATIO = 0.75;
 const MAX_FRAME_RATIO = 1.8;
 /** A large photo narrower than this fraction of the page sits on a mat. */
 const MIN_UNMATTED_FRACTION = 0.7;
+const LABEL_INSET = 8;
+/** A mat at least this wide holds the BEFORE or AFTER label, which otherwise sits on the photo. */
+const LABEL_CLEARANCE = 80;
 
 function formatCaption(photo, visitDate) {
   if (!photo) {
@@ -45,18 +48,27 @@ function getCoverSize(image, frame) {
   return {width: image.width * scale, height: image.height * scale};
 }
 
+function renderSlotLabel(slot, {size, frame}) {
+  const getInset = dimension => {
+    const matLength = Math.max(0, frame[dimension] - size[dimension]) / 2;
+    return formatPoints(
+      LABEL_INSET + (matLength < LABEL_CLEARANCE ? matLength : 0),
+    );
+  };
+  return markup`<span class="pill ${slot}" style="left:${getInset('width')};top:${getInset('height')}">${t(`report.slot.${slot}`)}</span>`;
+}
+
 function layOutFrame(photo, {slot, frame, images, getSize = fitInside}) {
   const image = photo && images.get(photo.uri);
+  const size = image ? getSize(image, frame) : frame;
   const picture = image
     ? renderImage(image, {
-        size: getSize(image, frame),
+        size,
         frame,
         altText: t('report.photoNumber', {number: photo.number}),
       })
     : markup`<p class="body muted">${t('common.noPhoto')}</p>`;
-  const label =
-    slot &&
-    markup`<span class="pill ${slot}">${t(`report.slot.${slot}`)}</span>`;
+  const label = slot && renderSlotLabel(slot, {size, frame});
   return {
     height: frame.height,
     html: markup`<div class="frame" style="${formatSize(frame)}">${picture}${label}</div>`,
@@ -87,6 +99,11 @@ export function getFrameRatio(photo, images) {
   return Math.min(MAX_FRAME_RATIO, Math.max(MIN_FRAME_RATIO, width / height));
 }
 
+/** A placeholder takes the shape of the other photo of its pair. */
+function getShapePhoto(pair, slot) {
+  return pair[slot] ?? pair.before ?? pair.after;
+}
+
 function layOutPairLabel(pair, width) {
   return layOutText(pair.label, {style: 'strong', width});
 }
@@ -95,7 +112,7 @@ function layOutPairLabel(pair, width) {
 export function createSideBySideBlock(pair, context) {
   const {area, images} = context;
   const ratios = PHOTO_SLOTS.map(slot => {
-    const photo = pair[slot] ?? pair.before ?? pair.after;
+    const photo = getShapePhoto(pair, slot);
     return photo ? getFrameRatio(photo, images) : MAX_FRAME_RATIO;
   });
   const height = (area.width - PAIR_GAP) / (ratios[0] + ratios[1]);
@@ -107,25 +124,24 @@ export function createSideBySideBlock(pair, context) {
   return {...stackElements([label, alignElements(figures)], 5), gap: BLOCK_GAP};
 }
 
-function layOutHalfPage(photo, {slot, height}, context) {
-  const {area, images, visitDate} = context;
+/** Returns a frame for each slot: the photos' own shapes, or two equal mats when either is narrow or flat. */
+function getLargeFrames(pair, height, {area, images, visitDate}) {
   const minWidth = area.width * MIN_UNMATTED_FRACTION;
-  const caption = layOutCaption(photo, {width: minWidth, visitDate});
+  const captionHeights = PHOTO_SLOTS.map(
+    slot => layOutCaption(pair[slot], {width: minWidth, visitDate}).height,
+  );
   const box = {
     width: area.width,
-    height: height - Math.max(caption.height, BLOCK_GAP) - CAPTION_GAP,
+    height: height - CAPTION_GAP - Math.max(...captionHeights),
   };
-  const size = photo ? fitInside(images.get(photo.uri), box) : box;
-  const isMatted = size.width < minWidth || size.height < box.height / 2;
-  const figure = layOutFigure(
-    photo,
-    {slot, frame: isMatted ? box : size},
-    context,
+  const sizes = PHOTO_SLOTS.map(slot => {
+    const photo = getShapePhoto(pair, slot);
+    return photo ? fitInside(images.get(photo.uri), box) : box;
+  });
+  const isMatted = sizes.some(
+    size => size.width < minWidth || size.height < box.height / 2,
   );
-  return {
-    height,
-    html: markup`<div class="half-page" style="height:${formatPoints(height)}">${figure.html}</div>`,
-  };
+  return isMatted ? [box, box] : sizes;
 }
 
 /** Fills the page below `heading` with one photo in each half. */
@@ -134,13 +150,19 @@ export function createLargePhotoBlock(pair, heading, context) {
   const labelHeight = label.height > 0 ? label.height + PAIR_GAP : 0;
   const freeHeight =
     context.area.height - heading.height - BLOCK_GAP - labelHeight - PAIR_GAP;
-  const halves = PHOTO_SLOTS.map(slot =>
-    layOutHalfPage(
+  const height = Math.floor(freeHeight / 2);
+  const frames = getLargeFrames(pair, height, context);
+  const halves = PHOTO_SLOTS.map((slot, index) => {
+    const figure = layOutFigure(
       pair[slot],
-      {slot, height: Math.floor(freeHeight / 2)},
+      {slot, frame: frames[index]},
       context,
-    ),
-  );
+    );
+    return {
+      height,
+      html: markup`<div class="half-page" style="height:${formatPoints(height)}">${figure.html}</div>`,
+    };
+  });
   return {...stackElements([label, ...halves], PAIR_GAP), gap: BLOCK_GAP};
 }
 

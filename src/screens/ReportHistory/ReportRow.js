@@ -21,13 +21,13 @@ export function ReportRow({report, onPress}) {
     <ListRow
       icon={FileCheck}
       tone="accent"
-      title={
-        [clientName, propertyLabel].filter(Boolean).join(' · ') ||
-        t('report.name')
-      }
-      subtitle={delivery}
+      title={propertyLabel || t('report.name')}
+      subtitle={clientName}
       onPress={onPress}
       style={styles.row}>
+      <AppText variant="detail" color="textMuted" numberOfLines={2}>
+        {delivery}
+      </AppText>
       <AppText variant="caption" color="textMuted" style={styles.details}>
         {details.filter(Boolean).join(' · ')}
       </AppText>
