@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {createDefaultBusinessProfile} from '../domain/businessProfile';
 import {parseInput} from '../domain/fieldSchemas';
 import {MAX_LOGO_BYTES} from '../domain/limits';
@@ -54,10 +56,8 @@ export const saveBusinessProfile =
     const previousProfile =
       selectBusinessProfile(getState()) ??
       createDefaultBusinessProfile(services.device.getLocale());
-    const businessProfile = {
-      ...previousProfile,
-      ...parseInput(businessProfileSchema, {...previousProfile, ...fields}),
-    };
+    const schema = v.pick(businessProfileSchema, Object.keys(fields));
+    const businessProfile = {...previousProfile, ...parseInput(schema, fields)};
     if (logoPath !== undefined) {
       businessProfile.logoUri =
         logoPath && (await files.addFile(logoPath, 'png'));

@@ -31,12 +31,13 @@ function useCardLayout(job) {
 
 /**
  * A job in a list, with its next step or Repeat. `useJobCardProps` supplies
- * every prop but `job`, `title` and `subtitle`.
+ * every prop but `job`, `title`, `subtitle` and the optional `caption`.
  */
 export const JobCard = memo(function JobCardContent({
   job,
   title,
   subtitle,
+  caption,
   getDisplayUri,
   onOpen,
   ...actionHandlers
@@ -63,7 +64,15 @@ export const JobCard = memo(function JobCardContent({
         />
         <View style={isLarge ? styles.largeDetails : styles.compactDetails}>
           <View style={isLarge && styles.largeTitles}>
-            <AppText variant="bodyStrong" numberOfLines={1}>
+            {Boolean(caption) && (
+              <AppText
+                variant="captionStrong"
+                color="accentText"
+                numberOfLines={1}>
+                {caption}
+              </AppText>
+            )}
+            <AppText variant="bodyStrong" numberOfLines={2}>
               {title}
             </AppText>
             <AppText variant="detail" color="textMuted" numberOfLines={1}>

@@ -72,12 +72,3 @@ export const selectClientProperties = createSelector(
       property => property.label,
     ),
 );
-
-/** Identifier order: the user's own templates, oldest first, then the starter templates. */
-export const selectRoomTemplates = createSelector(
-  [state => state.roomTemplates],
-  templates =>
-    Object.values(templates).sort((first, second) =>
-      compareStrings(first.id, second.id),
-    ),
-);

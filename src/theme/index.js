@@ -29,10 +29,6 @@ export const colors = {
   photoBorder: 'rgba(255, 255, 255, 0.24)',
   controlBorder: '#808080',
   paper: '#FFFFFF',
-  paperText: '#1B1F1D',
-  paperTextMuted: '#5B635F',
-  paperAccent: '#0B7A54',
-  paperRule: '#E3E7E5',
 };
 
 /** The colours of annotation marks, each with the colour of a label's text on it. */

@@ -13,7 +13,7 @@ export function toCalendarDate(moment) {
 
 /**
  * @param {string} isoDate A calendar date, which is never shifted, or a timestamp, shown in local time.
- * @param {'short' | 'long' | 'weekday' | 'weekdayAndYear'} patternName
+ * @param {'short' | 'long' | 'month' | 'weekday' | 'weekdayAndYear'} patternName
  */
 export function formatDate(isoDate, patternName) {
   return format(parseISO(isoDate), t(`dates.patterns.${patternName}`));

@@ -14,7 +14,8 @@ export const scenarios = [
     seed: seedEmptyLibrary,
     async run({page, navigate}) {
       await navigate('Settings');
-      await page.getByText(/^Shineproof \d/).scrollIntoViewIfNeeded();
+      await page.getByText('Report defaults').hover();
+      await page.mouse.wheel(0, 2000);
     },
   },
   {

@@ -63,6 +63,7 @@ export const dates = {
     short: 'd MMM',
     shortWithTime: 'd MMM, HH:mm',
     long: 'd MMMM yyyy',
+    month: 'MMMM yyyy',
     weekday: 'EEEE d MMMM',
     weekdayAndYear: 'EEEE d MMMM yyyy',
   },

@@ -23,7 +23,7 @@ export const jobCard = {
 export const welcome = {
   title: 'Welcome to Shineproof',
   message:
-    'Add your name and logo, and every report goes out under your own brand. No account needed.',
+    'Put your name and logo on every report you send. No account needed.',
   accept: 'Add my business details',
   skip: 'Skip for now',
 };

@@ -1,6 +1,6 @@
 export const settings = {
   title: 'Settings',
-  profilePrompt: 'Put your name and logo on every report',
+  profilePrompt: 'Add your name and logo',
   about: 'About',
   privacyTitle: 'Your work stays with you',
   privacyStatement:

@@ -4,13 +4,20 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Photo} from '../../components/Photo';
-import {colors, radius, spacing} from '../../theme';
+import {radius, reportColors, spacing} from '../../theme';
 
 const CONTACT_FIELD_NAMES = ['phone', 'email', 'website'];
 
 /** A picture of paper, so its text ignores the system's text size. */
-function PaperText(props) {
-  return <AppText allowFontScaling={false} numberOfLines={1} {...props} />;
+function PaperText({color, style, ...textProps}) {
+  return (
+    <AppText
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[{color: reportColors[color]}, style]}
+      {...textProps}
+    />
+  );
 }
 
 /** The top of a report's cover, with the values of the form `control` as they are typed. */
@@ -35,7 +42,7 @@ export function ReportHeaderPreview({control, logoDisplayUri}) {
           )}
           <PaperText
             variant="label"
-            color={companyName ? 'paperText' : 'paperTextMuted'}
+            color={companyName ? 'text' : 'muted'}
             numberOfLines={2}
             style={styles.companyName}>
             {companyName || t('businessProfile.preview.companyName')}
@@ -44,7 +51,7 @@ export function ReportHeaderPreview({control, logoDisplayUri}) {
             {contactLines.map((line, index) => (
               <PaperText
                 key={index}
-                color="paperTextMuted"
+                color="muted"
                 align="right"
                 style={styles.smallPrint}>
                 {line}
@@ -55,7 +62,7 @@ export function ReportHeaderPreview({control, logoDisplayUri}) {
         <View style={styles.body}>
           <PaperText
             variant="captionStrong"
-            color="paperAccent"
+            color="accent"
             style={[styles.smallPrint, styles.kicker]}>
             {t('businessProfile.preview.kicker')}
           </PaperText>
@@ -76,7 +83,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radius.card,
-    backgroundColor: colors.paper,
+    backgroundColor: reportColors.paper,
   },
   letterhead: {
     flexDirection: 'row',
@@ -84,7 +91,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     height: 44,
   },
-  logo: {width: 44, height: 44, backgroundColor: colors.paper},
+  logo: {width: 44, height: 44, backgroundColor: reportColors.paper},
   companyName: {flex: 1, minWidth: 0},
   contacts: {maxWidth: '42%'},
   smallPrint: {fontSize: 10, lineHeight: 14},
@@ -94,7 +101,7 @@ const styles = StyleSheet.create({
     width: '80%',
     height: 6,
     borderRadius: radius.full,
-    backgroundColor: colors.paperRule,
+    backgroundColor: reportColors.rule,
   },
   titleLine: {width: '55%', height: 12},
 });

@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {ActionPanel} from '../../components/ActionPanel';
 import {Button} from '../../components/Button';
@@ -58,7 +59,7 @@ export function HomeScreen({navigation}) {
       {hasJobs ? (
         <JobList entries={entries} header={<HomeListHeader />} />
       ) : (
-        <ScreenScrollView isFullWidth>
+        <ScreenScrollView isFullWidth contentContainerStyle={styles.empty}>
           <HomeListHeader />
           <EmptyState
             icon={Camera}
@@ -77,3 +78,7 @@ export function HomeScreen({navigation}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: {paddingTop: 0},
+});

@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {ActionPanel} from '../../components/ActionPanel';
+import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {GroupedList} from '../../components/GroupedList';
@@ -69,11 +70,13 @@ export function ClientStep({selectedId, onChoose}) {
       ) : (
         <View style={styles.column}>
           <View style={styles.top}>
-            {heading}
+            {/* While typing, the keyboard leaves no room for the heading. */}
+            {query === '' && heading}
             <SearchField
               label={t('newJob.client.search')}
               value={query}
               onChangeText={setQuery}
+              style={styles.search}
             />
           </View>
           {results.length === 0 ? (
@@ -86,7 +89,7 @@ export function ClientStep({selectedId, onChoose}) {
               getItemKey={getClientId}
               renderItem={client => (
                 <ChoiceRow
-                  icon={UserRound}
+                  leading={<Avatar name={client.name} />}
                   title={client.name}
                   subtitle={describeClient(client)}
                   isSelected={client.id === selectedId}
@@ -111,9 +114,6 @@ export function ClientStep({selectedId, onChoose}) {
 
 const styles = StyleSheet.create({
   column: {...readableColumn, flex: 1},
-  top: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
+  top: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
+  search: {marginTop: spacing.md},
 });

@@ -13,10 +13,8 @@ import {useSheets} from '../../components/sheets/useSheets';
 import {roomNameSchema} from '../../domain/fieldSchemas';
 import {listRoomSources} from '../../domain/roomSources';
 import {useRunAction} from '../../hooks/useRunAction';
-import {
-  selectPropertyJobs,
-  selectRoomTemplates,
-} from '../../store/listSelectors';
+import {selectPropertyJobs} from '../../store/listSelectors';
+import {selectRoomTemplates} from '../../store/templateSelectors';
 import {RoomSourceCard} from './RoomSourceCard';
 import {StepHeading} from './StepHeading';
 
