@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     paddingLeft: spacing.lg,
   },
-  title: {flex: 1, minWidth: 0, paddingVertical: spacing.sm},
+  title: {flex: 1, minWidth: 0, marginVertical: spacing.sm},
   body: {flexGrow: 0},
   content: {gap: spacing.md, paddingHorizontal: spacing.lg},
   footer: {
