@@ -13,6 +13,7 @@ import {GroupedList} from '../../components/GroupedList';
 import {NoSearchResults} from '../../components/NoSearchResults';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {SearchField} from '../../components/SearchField';
+import {getClientSearchTexts} from '../../domain/clients';
 import {useClientForms} from '../../hooks/useClientForms';
 import {useSearch} from '../../hooks/useSearch';
 import {
@@ -26,14 +27,13 @@ import {groupRecentClients} from './groupRecentClients';
 import {StepHeading} from './StepHeading';
 
 const getClientId = client => client.id;
-const getSearchTexts = client => [client.name, client.email, client.phone];
 
 export function ClientStep({selectedId, onChoose}) {
   const {t} = useTranslation();
   const {openClientForm} = useClientForms();
   const clients = useSelector(selectClientsByName);
   const latestJobs = useSelector(selectLatestJobByClient);
-  const {query, setQuery, results} = useSearch(clients, getSearchTexts);
+  const {query, setQuery, results} = useSearch(clients, getClientSearchTexts);
   const groups = useMemo(
     () => groupRecentClients(results, latestJobs),
     [results, latestJobs],
