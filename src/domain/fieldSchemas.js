@@ -40,7 +40,7 @@ function normalizeEmail(text) {
   return normalizeContactText(text).replace(/’/g, "'");
 }
 
-function createTextSchema(limit, normalize = normalizeLine) {
+export function createTextSchema(limit, normalize = normalizeLine) {
   return v.pipe(
     v.string(),
     v.transform(normalize),

@@ -10,6 +10,15 @@ import {pruneMetadata} from './photos';
 import {addRoom} from './rooms';
 import {jobDetailsSchema} from './schemas';
 
+/** The lists of records that a job holds. */
+export const JOB_LIST_NAMES = [
+  'rooms',
+  'photoPairs',
+  'checklistItems',
+  'issues',
+  'photoMetadata',
+];
+
 /**
  * Builds a draft job dated `now`.
  * @param {{name: string, checklist?: string[], pairLabels?: string[]}[]} options.rooms

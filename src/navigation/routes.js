@@ -3,6 +3,7 @@ import {BusinessProfileScreen} from '../screens/BusinessProfile/BusinessProfileS
 import {CameraScreen} from '../screens/Camera/CameraScreen';
 import {ClientDetailScreen} from '../screens/ClientDetail/ClientDetailScreen';
 import {ClientsScreen} from '../screens/Clients/ClientsScreen';
+import {BackupScreen} from '../screens/Backup/BackupScreen';
 import {HomeScreen} from '../screens/Home/HomeScreen';
 import {IssueEditorScreen} from '../screens/IssueEditor/IssueEditorScreen';
 import {JobDetailScreen} from '../screens/JobDetail/JobDetailScreen';
@@ -24,6 +25,7 @@ import {UnlockScreen} from '../screens/Unlock/UnlockScreen';
 /** The screens of the stack by route name. The first one is shown at launch. */
 export const ROUTES = {
   Home: HomeScreen,
+  Backup: BackupScreen,
   Annotate: AnnotateScreen,
   Camera: CameraScreen,
   JobDetail: JobDetailScreen,

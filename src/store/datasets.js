@@ -6,6 +6,7 @@ import {createEmptyRecords} from './records';
 import {
   ACTIVE_DATASET_KEY,
   getChangedEntries,
+  getSingletonKey,
   getVersionKey,
   OBSOLETE_DATASET_PREFIX,
   SCHEMA_VERSION,
@@ -40,11 +41,12 @@ export async function stageDataset({fileSystem, keyValueStorage}) {
 /**
  * Writes `records` to a staged dataset, then switches to it in one transaction.
  * @param {object} options.records Collections and `businessProfile`, shaped as in the state.
+ * @param {object} [options.appSettings] The whole record, to store with the switch.
  * @param {string} [options.replacedDatasetId] The dataset to remove afterwards. Omit it to keep that dataset's files.
  */
 export async function activateDataset(
   {keyValueStorage},
-  {datasetId, records, replacedDatasetId},
+  {datasetId, records, appSettings, replacedDatasetId},
 ) {
   const emptyRecords = createEmptyRecords();
   const entries = getChangedEntries(datasetId, emptyRecords, {
@@ -61,6 +63,9 @@ export async function activateDataset(
     [ACTIVE_DATASET_KEY]: datasetId,
     [getVersionKey(datasetId)]: String(SCHEMA_VERSION),
     [OBSOLETE_DATASET_PREFIX + datasetId]: TOMBSTONE,
+    ...(appSettings && {
+      [getSingletonKey(datasetId, 'appSettings')]: JSON.stringify(appSettings),
+    }),
     ...(replacedDatasetId && {
       [OBSOLETE_DATASET_PREFIX + replacedDatasetId]: OBSOLETE,
     }),

@@ -1,6 +1,12 @@
+import {JOB_LIST_NAMES} from '../domain/jobs';
 import {LoadError} from './LoadError';
 import {addPlaceholderRecords} from './placeholderRecords';
-import {COLLECTION_NAMES, createEmptyRecords, SINGLETON_NAMES} from './records';
+import {
+  COLLECTION_NAMES,
+  createEmptyRecords,
+  INITIAL_SINGLETONS,
+  SINGLETON_NAMES,
+} from './records';
 import {
   getCollectionPrefix,
   getSingletonKey,
@@ -8,14 +14,6 @@ import {
   SCHEMA_VERSION,
   TOMBSTONE,
 } from './storageFormat';
-
-const JOB_LIST_NAMES = [
-  'rooms',
-  'photoPairs',
-  'checklistItems',
-  'issues',
-  'photoMetadata',
-];
 
 const isObject = value => typeof value === 'object' && !Array.isArray(value);
 
@@ -65,6 +63,13 @@ function assertSupportedVersion(datasetId, storedVersion) {
       `Dataset ${datasetId} has schemaVersion ${storedVersion}; expected ${SCHEMA_VERSION}`,
     );
   }
+}
+
+/** Reads the app settings without a dataset. An unreadable record gives the defaults. */
+export async function readAppSettings(keyValueStorage) {
+  const key = getSingletonKey(null, 'appSettings');
+  const values = await keyValueStorage.getMany([key]);
+  return {...INITIAL_SINGLETONS.appSettings, ...parseJson(values[key])};
 }
 
 /**

@@ -14,6 +14,11 @@ export async function createTemporaryDirectory(fileSystem) {
   return path;
 }
 
+/** Never rejects: a later launch removes a directory that remains. */
+export function removeTemporaryDirectory(fileSystem, path) {
+  return fileSystem.remove(path).catch(() => {});
+}
+
 export async function removeExpiredTemporaryDirectories(fileSystem) {
   const root = getTemporaryRoot(fileSystem);
   if (!(await fileSystem.exists(root))) {

@@ -15,6 +15,10 @@ export function groupBy(items, getKey) {
   return groups;
 }
 
+export function sumBy(items, getValue) {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
 export function splitIntoBatches(items, batchSize) {
   return Array.from({length: Math.ceil(items.length / batchSize)}, (_, index) =>
     items.slice(index * batchSize, (index + 1) * batchSize),

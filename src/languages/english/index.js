@@ -1,3 +1,4 @@
+import {backup} from './backup';
 import {common, dates, errors, limits, validation} from './common';
 import {clientForms} from './clientForms';
 import {clients, properties} from './clients';
@@ -16,6 +17,7 @@ import {commonNotes, listEditor, templates} from './templates';
 
 export const english = {
   annotate,
+  backup,
   camera,
   clients,
   common,

@@ -11,6 +11,7 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {useLayout} from '../../components/useLayout';
 import {spacing} from '../../theme';
+import {BackupReminder} from './BackupReminder';
 
 const SHORTCUTS = [
   {routeName: 'Clients', labelKey: 'home.clients', icon: Users},
@@ -42,6 +43,7 @@ export function HomeListHeader() {
           </Card>
         ))}
       </ButtonRow>
+      <BackupReminder />
     </View>
   );
 }

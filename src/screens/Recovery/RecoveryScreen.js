@@ -1,4 +1,5 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import Download from 'lucide-react-native/icons/download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useTranslation} from 'react-i18next';
 
@@ -12,12 +13,22 @@ import {showErrorToast} from '../../components/toast';
 import {useServices} from '../../hooks/useServices';
 import {createStarterDataset} from '../../store/datasets';
 import {getUserMessage} from '../../utils/UserError';
+import {BackupFailure} from '../Backup/BackupFailure';
+import {BackupProgress} from '../Backup/BackupProgress';
+import {useBackupOperation} from '../Backup/useBackupOperation';
+import {useBackupTask} from '../Backup/useBackupTask';
+import {useImportFlow} from '../Backup/useImportFlow';
 
 /** Shown instead of the app when the library cannot be opened. There is no store here. */
 export function RecoveryScreen({error, onRetry}) {
   const {t} = useTranslation();
   const services = useServices();
   const {confirm} = useSheets();
+  const {task, runTask, cancelTask} = useBackupTask();
+  const {outcome, startOperation, clearOutcome} = useBackupOperation({
+    import: useImportFlow({runTask, reloadLibrary: onRetry}),
+  });
+  const startImport = () => startOperation('import');
 
   async function startEmpty() {
     const isConfirmed = await confirm({
@@ -30,6 +41,20 @@ export function RecoveryScreen({error, onRetry}) {
     }
   }
 
+  if (task) {
+    return <BackupProgress task={task} onCancel={cancelTask} />;
+  }
+  if (outcome?.error) {
+    return (
+      <Screen>
+        <BackupFailure
+          {...outcome}
+          onRetry={startImport}
+          onClose={clearOutcome}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <ScreenScrollView>
@@ -52,6 +77,12 @@ export function RecoveryScreen({error, onRetry}) {
           icon={RotateCw}
           label={t('common.tryAgain')}
           onPress={onRetry}
+        />
+        <Button
+          variant="secondary"
+          icon={Download}
+          label={t('backup.import')}
+          onPress={startImport}
         />
       </ActionPanel>
     </Screen>

@@ -4,6 +4,7 @@ import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {AboutSection} from './AboutSection';
+import {BackupSection} from './BackupSection';
 import {BusinessSection} from './BusinessSection';
 import {PurchaseSection} from './PurchaseSection';
 import {ReportDefaultsSection} from './ReportDefaultsSection';
@@ -17,6 +18,7 @@ export function SettingsScreen() {
       <ScreenScrollView>
         <BusinessSection />
         <ReportDefaultsSection />
+        <BackupSection />
         <PurchaseSection />
         <AboutSection />
       </ScreenScrollView>

@@ -1,0 +1,47 @@
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import {useTranslation} from 'react-i18next';
+
+import {ActionPanel} from '../../components/ActionPanel';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {ListRow} from '../../components/ListRow';
+import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {formatByteCount} from '../../utils/formatByteCount';
+import {describeCounts} from './describeCounts';
+
+/** @param props.backup A result of `exportBackup`. */
+export function ExportResult({backup, onDone}) {
+  const {t} = useTranslation();
+  const {fileName, counts, size, missingFileCount} = backup;
+  return (
+    <>
+      <ScreenScrollView>
+        {missingFileCount > 0 && (
+          <Banner
+            message={t('backup.exported.missingFiles', {
+              count: missingFileCount,
+            })}
+          />
+        )}
+        <EmptyState
+          icon={ShieldCheck}
+          title={t('backup.exported.title')}
+          message={t('backup.exported.message')}>
+          <ListRow
+            icon={FileArchive}
+            title={fileName}
+            subtitle={t('backup.exported.contents', {
+              ...describeCounts(counts),
+              size: formatByteCount(size),
+            })}
+          />
+        </EmptyState>
+      </ScreenScrollView>
+      <ActionPanel>
+        <Button label={t('common.done')} onPress={onDone} />
+      </ActionPanel>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import {useRef, useState} from 'react';
+
+/**
+ * Runs one export or import at a time and keeps how it ended: `outcome` is null,
+ * `{operation, result}` or `{operation, error}`.
+ * @param {{export?: Function, import: Function}} flows
+ */
+export function useBackupOperation(flows) {
+  const [outcome, setOutcome] = useState(null);
+  const isRunningRef = useRef(false);
+
+  async function startOperation(operation) {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
+    setOutcome(null);
+    try {
+      setOutcome({operation, result: await flows[operation]()});
+    } catch (error) {
+      setOutcome({operation, error});
+    }
+    isRunningRef.current = false;
+  }
+
+  return {outcome, startOperation, clearOutcome: () => setOutcome(null)};
+}
