@@ -1,3 +1,5 @@
+import {assertNotCancelled} from '../utils/cancellation';
+
 /**
  * How a caller follows and cancels an export or an import.
  * @typedef {{signal?: AbortSignal, onProgress?: (percentage: number) => void}} TaskOptions
@@ -11,9 +13,7 @@
 export function createProgressReporter({signal, onProgress} = {}) {
   let lastPercentage = 0;
   return function reportProgress(fraction) {
-    if (signal?.aborted) {
-      throw new Error(`Cancelled at ${lastPercentage}%`);
-    }
+    assertNotCancelled(signal);
     const percentage = Math.floor(fraction * 100);
     if (percentage > lastPercentage) {
       lastPercentage = percentage;

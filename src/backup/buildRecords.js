@@ -1,9 +1,7 @@
 import {JOB_LIST_NAMES} from '../domain/jobs';
 import {assertJobWithinLimits, MAX_RECORD_BYTES} from '../domain/limits';
 import {pruneMetadata} from '../domain/photos';
-import {t} from '../languages/i18n';
 import {groupBy, indexById} from '../utils/collections';
-import {toCalendarDate} from '../utils/dates';
 import {assertReferences} from './assertReferences';
 import {BackupError} from './BackupError';
 import {forEachWithYield} from './forEachWithYield';
@@ -96,19 +94,13 @@ function completeReports(reports, {jobs, clients, properties}) {
   return reports.map((report, index) => {
     assertRecordSize(report, `reports[${index}]`);
     const job = jobs[report.jobId];
-    const sentDate = report.sentAt && toCalendarDate(report.sentAt);
     return {
       ...report,
       reportNumber: report.reportNumber ?? (highestNumber += 1),
-      clientName:
-        report.clientName ??
-        clients[job?.clientId]?.name ??
-        t('storage.unreadableClient'),
+      clientName: report.clientName ?? clients[job?.clientId]?.name ?? null,
       propertyLabel:
-        report.propertyLabel ??
-        properties[job?.propertyId]?.label ??
-        t('storage.unreadableProperty'),
-      visitDate: report.visitDate ?? job?.visitDate ?? sentDate,
+        report.propertyLabel ?? properties[job?.propertyId]?.label ?? null,
+      visitDate: report.visitDate ?? job?.visitDate ?? null,
     };
   });
 }

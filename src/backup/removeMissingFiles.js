@@ -35,7 +35,7 @@ function removeMissingPhotos(job, isAvailable) {
 /**
  * Empties each slot whose file is not in `availableUris` (a Set), and drops
  * the annotations of photos that no job holds. A report without its PDF stays
- * in the history, but no longer stands in for a new one.
+ * in the history.
  * @returns {{records: object, missingFileCount: number}}
  */
 export function removeMissingFiles(records, availableUris) {
@@ -45,9 +45,6 @@ export function removeMissingFiles(records, availableUris) {
     Object.values(records.jobs).map(job =>
       removeMissingPhotos(job, isAvailable),
     ),
-  );
-  const reports = Object.values(records.reports).map(report =>
-    isAvailable(report.pdfUri) ? report : {...report, contentHash: null},
   );
   const annotations = Object.entries(records.annotations).filter(
     ([photoUri, {jobId}]) =>
@@ -62,7 +59,6 @@ export function removeMissingFiles(records, availableUris) {
           ? {...businessProfile, logoUri: null}
           : businessProfile,
       jobs,
-      reports: indexById(reports),
       annotations: Object.fromEntries(annotations),
     },
     missingFileCount: new Set(missingUris).size,

@@ -53,3 +53,7 @@ export function readLibraryContent({store, files}) {
   ]);
   return {...records, files: Object.fromEntries(fileContents)};
 }
+
+export function listTemporaryFiles({fileSystem}) {
+  return fs.readdirSync(path.join(fileSystem.cacheDirectory, 'temporary'));
+}
