@@ -52,7 +52,7 @@ export function JobSummary({job}) {
   ];
 
   return (
-    <Card style={styles.card}>
+    <Card testID="job-summary" style={styles.card}>
       <View style={styles.row}>
         <AppText variant="bodyStrong" style={styles.title}>
           {job.title}

@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {MAX_COUNT_PER_JOB} from '../../domain/limits';
 import {addPhotoPair, getRoomPairs} from '../../domain/photoPairs';
 import {PHOTO_SLOTS} from '../../domain/schemas';
 import {useEditJob} from '../../hooks/useEditJob';
@@ -30,7 +31,9 @@ export function PairSection({job, room}) {
   const pair = pairs[pairIndex];
 
   function addPair() {
-    setSelectedIndex(pairs.length);
+    if (job.photoPairs.length < MAX_COUNT_PER_JOB.photoPairs) {
+      setSelectedIndex(pairs.length);
+    }
     applyEdit(addPhotoPair, {roomId: room.id});
   }
 

@@ -1,0 +1,21 @@
+import {removePhoto} from '../../../src/domain/photos';
+import {openJobScreen, seedSampleJob} from '../support/jobScreens';
+
+test('a room with only a Before photo shows a badge, and the job counts 1 missing', async () => {
+  const {page, getButton} = await openJobScreen('JobDetail', {
+    seed: seedSampleJob('ready', job =>
+      removePhoto(job, {target: {pairId: job.photoPairs[1].id, slot: 'after'}}),
+    ),
+  });
+
+  const emptySlot = getButton('Take After photo of Bathroom, 1 missing');
+
+  expect(await emptySlot.innerText()).toBe('!');
+  expect(await getButton(/missing$/).count()).toBe(1);
+  expect(
+    await page
+      .getByTestId('job-summary')
+      .getByText(/missing/)
+      .innerText(),
+  ).toBe('1 missing');
+});
