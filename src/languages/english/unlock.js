@@ -24,7 +24,7 @@ export const unlock = {
     unlocked: 'Your purchase is restored.',
     alreadyUnlocked: 'Unlimited reports are unlocked on this device.',
     pending:
-      'Waiting for approval. Reports unlock by themselves once the store confirms your payment.',
+      'Waiting for approval. Sending unlocks as soon as the store confirms it.',
     notOwned:
       'Nothing to restore. Check that you’re signed in to the store account you bought with.',
     cancelled: 'Purchase cancelled. You haven’t been charged.',

@@ -58,8 +58,15 @@ function RestoreRow() {
       : t('unlock.settings.restoreHint');
   }
 
+  // The notice comes first: below the row, it could be off the screen.
   return (
     <>
+      {outcome && (
+        <StoreNotice
+          outcome={isAlreadyUnlocked ? {status: 'alreadyUnlocked'} : outcome}
+          onRetry={retryRequest}
+        />
+      )}
       <ListRow
         icon={RotateCcw}
         title={t('unlock.settings.restore')}
@@ -70,12 +77,6 @@ function RestoreRow() {
         aria-busy={isRestoring}
         onPress={() => !isRestoring && startRequest('restore')}
       />
-      {outcome && (
-        <StoreNotice
-          outcome={isAlreadyUnlocked ? {status: 'alreadyUnlocked'} : outcome}
-          onRetry={retryRequest}
-        />
-      )}
     </>
   );
 }
