@@ -12,8 +12,8 @@ export const BILLING_CONTROLS = [
     label: 'Lock the app with',
     options: {
       'No change': null,
-      'No free reports used': {freeSendsUsed: 0},
-      'All free reports used': {freeSendsUsed: FREE_SEND_LIMIT},
+      '0 of 3 used': {freeSendsUsed: 0},
+      '3 of 3 used': {freeSendsUsed: FREE_SEND_LIMIT},
       'An active trial': {
         legacyTrialEndsAt: addDays(
           new Date(),
@@ -46,10 +46,10 @@ export const BILLING_CONTROLS = [
     options: {
       'Opens the sheet': null,
       Succeeds: 'purchased',
-      'Is cancelled': 'cancelled',
+      Cancelled: 'cancelled',
       'Needs approval': 'pending',
-      'Is refused (iOS)': 'declined',
-      'Is refused (Android)': 'billingUnavailable',
+      'Refused (iOS)': 'declined',
+      'Refused (Play)': 'billingUnavailable',
     },
     apply: ({billing}, outcome) => billing.setOutcome(outcome),
   },
@@ -57,7 +57,7 @@ export const BILLING_CONTROLS = [
     label: 'Purchase',
     options: {
       None: 'none',
-      'On another install': 'otherInstall',
+      'Other install': 'otherInstall',
       Pending: 'pending',
       Approved: 'purchased',
       Refunded: 'revoked',
@@ -67,7 +67,7 @@ export const BILLING_CONTROLS = [
   },
   {
     label: 'Store answers',
-    options: {'At once': 0, 'After 3 s': 3000, 'After 20 s (timeout)': 20000},
+    options: {'At once': 0, 'After 3 s': 3000, 'After 20 s': 20000},
     apply({faults}, delayMs) {
       faults.setDelay('billing.getProduct', delayMs);
       faults.setDelay('billing.restore', delayMs);

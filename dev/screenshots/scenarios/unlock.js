@@ -2,6 +2,7 @@ import {addDays} from 'date-fns/addDays';
 import {STORE_TIMEOUT_MS} from '../../../src/actions/storeTimeout';
 import {FREE_SEND_LIMIT} from '../../../src/domain/entitlement';
 import {seedEmptyLibrary} from '../../sampleData/seedEmptyLibrary';
+import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
 
 const SLOW_STORE_MS = STORE_TIMEOUT_MS + 1000;
 const GATED = {freeSendsUsed: FREE_SEND_LIMIT};
@@ -102,4 +103,20 @@ const SETTINGS_STATES = {
 export const scenarios = [
   ...Object.entries(UNLOCK_STATES).map(defineScenario('Unlock')),
   ...Object.entries(SETTINGS_STATES).map(defineScenario('Settings')),
+  {
+    name: 'unlock-returned-to-report',
+    async seed(services) {
+      const seeded = await seedSampleLibrary(services);
+      await seeded.saveRecords({entitlement: GATED});
+      services.billing.setOutcome('purchased');
+      return seeded;
+    },
+    async run({page, navigate, seeded}) {
+      const sendButton = page.getByRole('button', {name: 'Send to client'});
+      await navigate('ReportPreview', {jobId: seeded.jobs.ready.id});
+      await sendButton.click();
+      await page.getByRole('button', {name: 'Buy for'}).click();
+      await sendButton.waitFor();
+    },
+  },
 ];

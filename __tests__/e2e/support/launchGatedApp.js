@@ -1,0 +1,40 @@
+import {seedSampleLibrary} from '../../../dev/sampleData/seedSampleLibrary';
+import {
+  FREE_SEND_LIMIT,
+  INITIAL_ENTITLEMENT,
+} from '../../../src/domain/entitlement';
+import {launchApp} from './launchApp';
+
+export const OFFLINE_MESSAGE = 'Connect to the internet to reach the store.';
+
+export const GATED_ENTITLEMENT = {
+  ...INITIAL_ENTITLEMENT,
+  freeSendsUsed: FREE_SEND_LIMIT,
+};
+
+/**
+ * Launches the sample library with its free sends used up.
+ * @param {(services: object) => void} [configure] Sets up the fakes before the launch.
+ */
+export async function launchGatedApp(configure) {
+  const app = await launchApp({
+    async seed(services) {
+      const seeded = await seedSampleLibrary(services);
+      await seeded.saveRecords({entitlement: GATED_ENTITLEMENT});
+      configure?.(services);
+      return seeded;
+    },
+  });
+  const {page, navigate, seeded, readState} = app;
+  const pressButton = name => page.getByRole('button', {name}).click();
+  return {
+    ...app,
+    pressButton,
+    waitForText: text => page.getByText(text).last().waitFor(),
+    readEntitlement: async () => (await readState()).entitlement,
+    async attemptSend() {
+      await navigate('ReportPreview', {jobId: seeded.jobs.ready.id});
+      await pressButton('Send to client');
+    },
+  };
+}
