@@ -3,13 +3,14 @@ import {StyleSheet, View} from 'react-native';
 
 import {Chip} from './Chip';
 
-/** Shows the first `maxCount` room names, and how many more there are. */
+/** Shows at most `maxCount` chips. When `names` has more, the last chip counts the hidden ones. */
 export function RoomChips({names, maxCount}) {
   const {t} = useTranslation();
-  const hiddenCount = names.length - maxCount;
+  const shownCount = names.length > maxCount ? maxCount - 1 : names.length;
+  const hiddenCount = names.length - shownCount;
   return (
     <View style={styles.chips}>
-      {names.slice(0, maxCount).map((name, index) => (
+      {names.slice(0, shownCount).map((name, index) => (
         <Chip key={index} label={name} />
       ))}
       {hiddenCount > 0 && (

@@ -37,7 +37,6 @@ export const properties = {
     title: 'Saved layout',
     edit: 'Edit layout',
     none: 'The rooms of your first job here are saved for next time.',
-    hint: 'Saved as you go. Start a new job from these rooms, in this order.',
     emptyTitle: 'No saved rooms',
     emptyMessage: 'Add this property’s rooms in the order you clean them.',
   },

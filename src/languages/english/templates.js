@@ -22,13 +22,14 @@ export const templates = {
   noRooms: 'No rooms yet',
   emptyTitle: 'No templates yet',
   emptyMessage: 'Set up rooms and checklists once, and use them on any job.',
-  editorHint: 'Saved as you go. Jobs you have already made don’t change.',
   noRoomsMessage: 'Add the rooms in the order you clean them.',
   checklist: {
     title: 'Checklist',
     add: 'Add a checklist item',
     edit: 'Edit checklist item',
     label: 'Checklist item',
+    removed_one: 'Item removed',
+    removed_other: '{{count}} items removed',
     emptyTitle: 'No checklist yet',
     emptyMessage: 'Add what you do in this room, to tick off on every job.',
   },
@@ -50,10 +51,12 @@ export const commonNotes = {
 };
 
 export const listEditor = {
+  hint: 'Saved as you go. Existing jobs don’t change.',
   rooms: 'Rooms',
   addRoom: 'Add a room',
   renameRoom: 'Rename room',
   roomName: 'Room name',
   remove: 'Remove {{text}}',
-  removed: 'Removed “{{text}}”',
+  roomsRemoved_one: 'Room removed',
+  roomsRemoved_other: '{{count}} rooms removed',
 };

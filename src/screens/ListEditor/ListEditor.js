@@ -25,8 +25,8 @@ const getIdentity = value => value;
  */
 export function ListEditor({
   title,
-  hint,
   addLabel,
+  getRemovedMessage,
   emptyState,
   items,
   getItemText = getIdentity,
@@ -36,25 +36,31 @@ export function ListEditor({
   onChange,
 }) {
   const {t} = useTranslation();
-  const [lastRemoval, setLastRemoval] = useState(null);
+  // The latest consecutive removals, as `{index, item}`. Undo restores them all.
+  const [removals, setRemovals] = useState([]);
 
   function saveItems(changedItems) {
-    setLastRemoval(null);
+    setRemovals([]);
     onChange(changedItems).catch(showErrorToast);
   }
 
   function addItem(text) {
-    setLastRemoval(null);
+    setRemovals([]);
     return onChange([...items, createItem(text)]);
   }
 
   function removeItem(index) {
     saveItems(items.filter((_, itemIndex) => itemIndex !== index));
-    setLastRemoval({index, item: items[index]});
+    setRemovals([...removals, {index, item: items[index]}]);
   }
 
-  function undoRemoval() {
-    saveItems(insertItem(items, lastRemoval.index, lastRemoval.item));
+  function undoRemovals() {
+    saveItems(
+      removals.reduceRight(
+        (restored, {index, item}) => insertItem(restored, index, item),
+        items,
+      ),
+    );
   }
 
   return (
@@ -65,7 +71,7 @@ export function ListEditor({
         ) : (
           <>
             <AppText variant="detail" color="textMuted">
-              {hint}
+              {t('listEditor.hint')}
             </AppText>
             <SectionHeader title={title} />
             <ListEditorRows
@@ -81,15 +87,13 @@ export function ListEditor({
         )}
       </ReorderScrollView>
       <ActionPanel>
-        {lastRemoval && (
+        {removals.length > 0 && (
           <Banner
             tone="neutral"
             icon={Trash}
-            message={t('listEditor.removed', {
-              text: getItemText(lastRemoval.item),
-            })}
-            action={{label: t('common.undo'), onPress: undoRemoval}}
-            onDismiss={() => setLastRemoval(null)}
+            message={getRemovedMessage(removals.length)}
+            action={{label: t('common.undo'), onPress: undoRemovals}}
+            onDismiss={() => setRemovals([])}
           />
         )}
         <NewItemField label={addLabel} onAdd={addItem} />

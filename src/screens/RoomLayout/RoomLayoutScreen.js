@@ -39,8 +39,8 @@ export function RoomLayoutScreen({route}) {
       <Header title={t('properties.layout.title')} subtitle={label} />
       <ListEditor
         title={t('listEditor.rooms')}
-        hint={t('properties.layout.hint')}
         addLabel={t('listEditor.addRoom')}
+        getRemovedMessage={count => t('listEditor.roomsRemoved', {count})}
         emptyState={{
           icon: DoorOpen,
           title: t('properties.layout.emptyTitle'),

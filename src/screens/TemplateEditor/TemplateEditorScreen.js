@@ -34,8 +34,8 @@ export function TemplateEditorScreen({navigation, route}) {
       </Header>
       <ListEditor
         title={t('listEditor.rooms')}
-        hint={t('templates.editorHint')}
         addLabel={t('listEditor.addRoom')}
+        getRemovedMessage={count => t('listEditor.roomsRemoved', {count})}
         emptyState={{
           icon: DoorOpen,
           title: t('templates.noRooms'),

@@ -60,8 +60,8 @@ export function TemplateRoomScreen({route}) {
       </Header>
       <ListEditor
         title={t('templates.checklist.title')}
-        hint={t('templates.editorHint')}
         addLabel={t('templates.checklist.add')}
+        getRemovedMessage={count => t('templates.checklist.removed', {count})}
         emptyState={{
           icon: ListChecks,
           title: t('templates.checklist.emptyTitle'),

@@ -21,7 +21,7 @@ import {useTemplateActions} from '../../hooks/useTemplateActions';
 import {selectRoomTemplates} from '../../store/templateSelectors';
 import {ActionCard} from './ActionCard';
 
-const MAX_ROOM_CHIP_COUNT = 4;
+const MAX_ROOM_CHIP_COUNT = 6;
 const getTemplateKey = template => template.id;
 
 function TemplateCard({template, onPress, onOpenMenu}) {
