@@ -11,7 +11,7 @@ import {
 import {seedEmptyLibrary} from './seedEmptyLibrary';
 
 /** Repeats `phrase` to exactly `length` characters, none of them an outer space. */
-const repeatToLength = (phrase, length) =>
+export const repeatToLength = (phrase, length) =>
   `${''.padEnd(length - 1, `${phrase} `)}.`;
 
 const createName = phrase => repeatToLength(phrase, MAX_LENGTH.name);

@@ -1,33 +1,13 @@
-import {MAX_LENGTH} from '../../../src/domain/limits';
 import {indexById} from '../../../src/utils/collections';
+import {pressButton} from '../../automation/controls';
 import {buildClient, buildProperty} from '../../sampleData/sampleRecords';
 import {seedEmptyLibrary} from '../../sampleData/seedEmptyLibrary';
+import {seedLongTextLibrary} from '../../sampleData/seedLongTextLibrary';
 import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
 
-const fillText = (text, length) => text.padEnd(length, ` ${text}`);
-
 async function seedLongestText(services) {
-  const library = await seedSampleLibrary(services);
-  const client = {
-    ...library.clients.lettings,
-    name: fillText('Sample Lettings and Estate Management', MAX_LENGTH.name),
-    email: `${'accounts.and.maintenance.'.repeat(3)}office@example.com`,
-    phone: '+44 (0)20 7946 0000 extension 1234, weekdays only',
-  };
-  const property = {
-    ...library.properties.millCourt,
-    label: fillText('Top floor flat, Old Mill Court', MAX_LENGTH.name),
-    addressText: fillText('4 Mill Court, Sampleton,', MAX_LENGTH.address),
-    roomLayout: [
-      'W'.repeat(MAX_LENGTH.roomName),
-      ...Array.from({length: 59}, (_, index) => `Guest room ${index + 1}`),
-    ],
-  };
-  await library.saveRecords({
-    clients: indexById([client]),
-    properties: indexById([property]),
-  });
-  return library;
+  const {client, property} = await seedLongTextLibrary(services);
+  return {clients: {lettings: client}, properties: {millCourt: property}};
 }
 
 /** Seeds a client without properties, and a property without rooms or jobs. */
@@ -42,9 +22,6 @@ async function seedNewRecords(services) {
   });
   return {clients: {lettings}, properties: {millCourt}};
 }
-
-const pressButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
 
 const OPEN_SCREEN = {
   clients: ({navigate}) => navigate('Clients'),

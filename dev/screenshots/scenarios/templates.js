@@ -2,17 +2,19 @@ import {MAX_LENGTH} from '../../../src/domain/limits';
 import {toDeletions} from '../../../src/store/records';
 import {indexById} from '../../../src/utils/collections';
 import {seedEmptyLibrary} from '../../sampleData/seedEmptyLibrary';
-
-const fillText = (text, length) => text.padEnd(length, ` ${text}`);
+import {repeatToLength} from '../../sampleData/seedLongTextLibrary';
 
 const LONGEST_TEMPLATE = {
   id: 'longest',
-  name: fillText('Move-out clean with carpets and oven', MAX_LENGTH.name),
+  name: repeatToLength('Move-out clean with carpets and oven', MAX_LENGTH.name),
   rooms: [
     {
-      name: fillText('Open-plan kitchen and dining area', MAX_LENGTH.roomName),
+      name: repeatToLength(
+        'Open-plan kitchen and dining area',
+        MAX_LENGTH.roomName,
+      ),
       checklist: [
-        fillText('Degrease the extractor hood', MAX_LENGTH.checklistItem),
+        repeatToLength('Degrease the extractor hood', MAX_LENGTH.checklistItem),
         'W'.repeat(MAX_LENGTH.checklistItem),
       ],
     },
@@ -21,8 +23,8 @@ const LONGEST_TEMPLATE = {
 };
 const LONGEST_NOTE = {
   id: 'longest',
-  text: fillText('Please air the room before use.', MAX_LENGTH.note),
-  category: fillText('Advice for landlords and agents', MAX_LENGTH.name),
+  text: repeatToLength('Please air the room before use.', MAX_LENGTH.note),
+  category: repeatToLength('Advice for landlords and agents', MAX_LENGTH.name),
 };
 
 async function seedLongestText(services) {
@@ -85,7 +87,10 @@ export const scenarios = [
     seedEmptyLibrary,
     REGULAR_CLEAN,
     /^Kitchen/,
-    fillField('Add a checklist item', fillText('Descale the kettle', 130)),
+    fillField(
+      'Add a checklist item',
+      repeatToLength('Descale the kettle', 130),
+    ),
     /^Add$/,
   ],
   ['common-notes-full', seedEmptyLibrary, showNotes],
