@@ -37,7 +37,5 @@ export const properties = {
     title: 'Saved layout',
     edit: 'Edit layout',
     none: 'The rooms of your first job here are saved for next time.',
-    emptyTitle: 'No saved rooms',
-    emptyMessage: 'Add this property’s rooms in the order you clean them.',
   },
 };

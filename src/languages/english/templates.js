@@ -22,7 +22,6 @@ export const templates = {
   noRooms: 'No rooms yet',
   emptyTitle: 'No templates yet',
   emptyMessage: 'Set up rooms and checklists once, and use them on any job.',
-  noRoomsMessage: 'Add the rooms in the order you clean them.',
   checklist: {
     title: 'Checklist',
     add: 'Add a checklist item',
@@ -53,6 +52,7 @@ export const commonNotes = {
 export const listEditor = {
   hint: 'Saved as you go. Existing jobs don’t change.',
   rooms: 'Rooms',
+  noRoomsMessage: 'Add the rooms in the order you clean them.',
   addRoom: 'Add a room',
   renameRoom: 'Rename room',
   roomName: 'Room name',

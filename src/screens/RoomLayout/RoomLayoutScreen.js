@@ -1,4 +1,3 @@
-import DoorOpen from 'lucide-react-native/icons/door-open';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 
@@ -10,7 +9,7 @@ import {roomNameSchema} from '../../domain/fieldSchemas';
 import {useRetainedSelector} from '../../hooks/useRetainedSelector';
 import {selectProperty} from '../../store/selectors';
 import {replaceItem} from '../../utils/collections';
-import {ListEditor} from '../ListEditor/ListEditor';
+import {RoomListEditor} from '../ListEditor/RoomListEditor';
 
 /** Edits the saved room layout of a property. */
 export function RoomLayoutScreen({route}) {
@@ -37,15 +36,7 @@ export function RoomLayoutScreen({route}) {
   return (
     <Screen>
       <Header title={t('properties.layout.title')} subtitle={label} />
-      <ListEditor
-        title={t('listEditor.rooms')}
-        addLabel={t('listEditor.addRoom')}
-        getRemovedMessage={count => t('listEditor.roomsRemoved', {count})}
-        emptyState={{
-          icon: DoorOpen,
-          title: t('properties.layout.emptyTitle'),
-          message: t('properties.layout.emptyMessage'),
-        }}
+      <RoomListEditor
         items={roomLayout}
         onPressItem={renameRoom}
         onChange={saveLayout}

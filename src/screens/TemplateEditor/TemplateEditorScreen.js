@@ -1,4 +1,3 @@
-import DoorOpen from 'lucide-react-native/icons/door-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
@@ -10,7 +9,7 @@ import {Screen} from '../../components/Screen';
 import {useRetainedSelector} from '../../hooks/useRetainedSelector';
 import {useTemplateActions} from '../../hooks/useTemplateActions';
 import {selectRoomTemplate} from '../../store/templateSelectors';
-import {ListEditor} from '../ListEditor/ListEditor';
+import {RoomListEditor} from '../ListEditor/RoomListEditor';
 
 export function TemplateEditorScreen({navigation, route}) {
   const {templateId} = route.params;
@@ -32,15 +31,7 @@ export function TemplateEditorScreen({navigation, route}) {
           onPress={() => renameTemplate(template)}
         />
       </Header>
-      <ListEditor
-        title={t('listEditor.rooms')}
-        addLabel={t('listEditor.addRoom')}
-        getRemovedMessage={count => t('listEditor.roomsRemoved', {count})}
-        emptyState={{
-          icon: DoorOpen,
-          title: t('templates.noRooms'),
-          message: t('templates.noRoomsMessage'),
-        }}
+      <RoomListEditor
         items={template.rooms}
         getItemText={room => room.name}
         getItemDetail={room =>
