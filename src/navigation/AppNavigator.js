@@ -25,7 +25,9 @@ export function AppNavigator({ref}) {
   const getScreenOptions = ({route}) => ({
     headerShown: false,
     cardStyle: styles.card,
-    ...(isMotionReduced && {animation: 'none'}),
+    // Not 'none': the stack would then collapse a covered screen, and its list
+    // would measure every row as 0 high and mount all of them.
+    ...(isMotionReduced && {animation: 'fade'}),
     ...(ROUTES_WITHOUT_SWIPE_BACK.includes(route.name) && {
       gestureEnabled: false,
     }),

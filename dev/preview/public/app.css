@@ -129,3 +129,13 @@ body,
   color-scheme: dark;
   font: 16px 'PlusJakartaSans-Medium';
 }
+
+/*
+ * A covered screen keeps its layout on a phone. The web build of
+ * react-native-screens collapses it, and a list whose rows then measure 0 high
+ * mounts all of them.
+ */
+div[style*='display: none']:has(> [aria-hidden='true']) {
+  display: flex !important;
+  visibility: hidden;
+}
