@@ -1,0 +1,26 @@
+export const pressButton = (scope, name) =>
+  scope.getByRole('button', {name}).click();
+
+export const fillField = (page, name, text) =>
+  page.getByRole('textbox', {name, exact: true}).fill(text);
+
+export const waitForHeading = (page, name) =>
+  page.getByRole('heading', {name, exact: true}).waitFor();
+
+export const getJobCard = (page, text) =>
+  page.getByTestId('job-card').filter({hasText: text, visible: true});
+
+/** Resolves to the `{name, params}` of the top screen, once that is `routeName`. */
+export async function waitForRoute(page, routeName) {
+  await page.waitForFunction(
+    name => window.preview.navigationRef.getCurrentRoute().name === name,
+    routeName,
+  );
+  return page.evaluate(() => window.preview.navigationRef.getCurrentRoute());
+}
+
+/** Resolves to the stored job that the camera has opened on. */
+export async function readCameraJob({page, readState}) {
+  const {params} = await waitForRoute(page, 'Camera');
+  return (await readState()).jobs[params.jobId];
+}
