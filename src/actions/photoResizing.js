@@ -7,10 +7,9 @@ import {commitChanges} from './commitChanges';
 /** A decoded 12 MP photo takes 48 MB, so one is resized at a time. */
 const enqueueResizeTask = createTaskQueue();
 
-/** A sent job keeps the URIs that its report's `contentHash` covers. */
 function selectResizableUris(state, jobId) {
   const job = selectJob(state, jobId);
-  return job && job.status !== 'sent' ? listUnresizedUris(job) : [];
+  return job ? listUnresizedUris(job) : [];
 }
 
 /** Bypasses `editJob`, because a smaller file of the same photo is not an edit. */
