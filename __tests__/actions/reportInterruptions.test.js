@@ -1,0 +1,166 @@
+import fs from 'node:fs';
+
+import {PDF_TIMEOUT_MS, printPdf} from '../../src/actions/reports/printPdf';
+import {expectFilesToMatchRecords} from '../support/photoLibrary';
+import {createReportLibrary, runDuringMail} from '../support/reportLibrary';
+import {
+  injectFaultAtEachOperation,
+  STORAGE_FAULTS,
+} from '../support/storageFaults';
+
+const UNSENT = {
+  reportCount: 0,
+  freeSendsUsed: 0,
+  nextReportNumber: 1,
+  status: 'draft',
+};
+const SENT = {
+  reportCount: 1,
+  freeSendsUsed: 1,
+  nextReportNumber: 2,
+  status: 'sent',
+};
+
+function summarizeSend({store, getJob}) {
+  const {reports, entitlement, appSettings} = store.getState();
+  return {
+    reportCount: Object.keys(reports).length,
+    freeSendsUsed: entitlement.freeSendsUsed,
+    nextReportNumber: appSettings.nextReportNumber,
+    status: getJob().status,
+  };
+}
+
+test.each(STORAGE_FAULTS)(
+  'a send is stored whole or not at all after %s at any step',
+  async (_name, injectFault) => {
+    const results = await injectFaultAtEachOperation({
+      createLibrary: createReportLibrary,
+      injectFault,
+      runOperation: library => library.send(),
+    });
+
+    for (const {restarted} of results) {
+      await restarted.cleanUpStorage();
+      expect([UNSENT, SENT]).toContainEqual(summarizeSend(restarted));
+      await expectFilesToMatchRecords(restarted);
+    }
+    expect(summarizeSend(results[0].restarted)).toEqual(UNSENT);
+    expect(summarizeSend(results.at(-1).restarted)).toEqual(SENT);
+  },
+);
+
+test('a send that completes on a full disk is stored once there is space', async () => {
+  const library = await createReportLibrary();
+  const {faults} = library.services;
+  runDuringMail(library.services, () => faults.setDiskFull(true));
+  await library.send();
+
+  faults.setDiskFull(false);
+  await library.flushState();
+
+  const restarted = await library.restart();
+  expect(summarizeSend(restarted)).toEqual(SENT);
+  await expectFilesToMatchRecords(restarted);
+});
+
+test('a full disk is not mistaken for an unreadable photo', async () => {
+  const library = await createReportLibrary();
+  const error = Object.assign(new Error('No space'), {code: 'ENOSPC'});
+  library.services.faults.failOnce('imageProcessor.resizeImage', error);
+
+  await expect(library.send()).rejects.toBe(error);
+});
+
+test('an unreadable photo prints as the placeholder', async () => {
+  const library = await createReportLibrary({rooms: [{name: 'Kitchen'}]});
+  fs.writeFileSync(
+    library.files.getPath(library.getPhoto().uri),
+    'not an image',
+  );
+
+  await library.send();
+
+  expect(library.pdfRequests[0].html.match(/No photo/g)).toHaveLength(2);
+});
+
+test('a photo that is replaced during preparation is still printed', async () => {
+  const library = await createReportLibrary();
+  const {imageProcessor} = library.services;
+  const {resizeImage} = imageProcessor;
+  imageProcessor.resizeImage = async options => {
+    imageProcessor.resizeImage = resizeImage;
+    await library.pickPhoto();
+    return resizeImage(options);
+  };
+
+  await library.send();
+
+  expect(library.pdfRequests[0].html).toContain('data:image/jpeg');
+});
+
+describe('printPdf', () => {
+  /** `pendingCalls` holds the function that resolves each call of the generator. */
+  function createServices({fileSize = 1} = {}) {
+    const pendingCalls = [];
+    return {
+      pendingCalls,
+      pdfGenerator: {
+        generatePdf: () => new Promise(resolve => pendingCalls.push(resolve)),
+      },
+      fileSystem: {getFileSize: async () => fileSize, remove: jest.fn()},
+    };
+  }
+  const settlePromises = () => jest.advanceTimersByTimeAsync(0);
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('gives up on a generator that never answers', async () => {
+    const result = printPdf(createServices(), {}).catch(error => error);
+
+    await jest.advanceTimersByTimeAsync(PDF_TIMEOUT_MS);
+
+    expect((await result).userMessage).toContain('Nothing was sent');
+  });
+
+  test('rejects an empty file', async () => {
+    const services = createServices({fileSize: 0});
+    const result = printPdf(services, {});
+    await settlePromises();
+
+    services.pendingCalls[0]('empty.pdf');
+
+    await expect(result).rejects.toThrow('empty file');
+  });
+
+  test('rejects at once on cancel, and removes the file when it arrives', async () => {
+    const services = createServices();
+    const abortController = new AbortController();
+    const result = printPdf(services, {}, abortController.signal);
+    await settlePromises();
+
+    abortController.abort();
+    await expect(result).rejects.toThrow('cancelled');
+    services.pendingCalls[0]('late.pdf');
+    await settlePromises();
+
+    expect(services.fileSystem.remove).toHaveBeenCalledWith('late.pdf');
+  });
+
+  test('never overlaps two calls', async () => {
+    const services = createServices();
+    const results = Promise.all([
+      printPdf(services, {}),
+      printPdf(services, {}),
+    ]);
+    await settlePromises();
+    expect(services.pendingCalls).toHaveLength(1);
+
+    services.pendingCalls[0]('first.pdf');
+    await settlePromises();
+    services.pendingCalls[1]('second.pdf');
+
+    expect(await results).toEqual(['first.pdf', 'second.pdf']);
+  });
+});

@@ -1,0 +1,77 @@
+import fs from 'node:fs';
+
+import {seedSampleLibrary} from '../../dev/sampleData/seedSampleLibrary';
+import {addPhotoPair} from '../../src/domain/photoPairs';
+import {launchApp, waitUntil} from './support/launchApp';
+import {getButton, openPreview, waitForPreview} from './support/reportSteps';
+
+test('a preview moves a draft to ready', async () => {
+  const app = await launchApp({seed: seedSampleLibrary});
+  const {id} = app.seeded.jobs.draft;
+  const getStatus = async () => (await app.readState()).jobs[id].status;
+
+  await openPreview(app, {id});
+
+  await waitUntil(async () => (await getStatus()) !== 'draft');
+  expect(await getStatus()).toBe('ready');
+});
+
+test('switching the layout processes no photo again', async () => {
+  const app = await launchApp({seed: seedSampleLibrary});
+  await openPreview(app, app.seeded.jobs.ready);
+  const resizeImage = jest.spyOn(app.services.imageProcessor, 'resizeImage');
+
+  await app.page.getByRole('radio', {name: 'Large photo'}).click();
+  await waitForPreview(app.page, 'Checklists and notes');
+
+  expect(resizeImage).not.toHaveBeenCalled();
+});
+
+test('empty pairs can be removed from the warning', async () => {
+  const app = await launchApp({
+    async seed(services) {
+      const library = await seedSampleLibrary(services);
+      const {ready} = library.jobs;
+      await library.saveRecords({
+        jobs: {[ready.id]: addPhotoPair(ready, {roomId: ready.rooms[0].id})},
+      });
+      return library;
+    },
+  });
+  const {page, seeded, readState} = app;
+  const job = seeded.jobs.ready;
+  await openPreview(app, job);
+
+  await getButton(page, 'Fix').click();
+  await getButton(page, 'Remove 1 empty pair').click();
+
+  await getButton(page, 'Fix').waitFor({state: 'detached'});
+  expect((await readState()).jobs[job.id].photoPairs).toEqual(job.photoPairs);
+});
+
+test('a failed preview leaves a draft as it is until a retry succeeds', async () => {
+  const {page, services, seeded, navigate, readState} = await launchApp({
+    seed: seedSampleLibrary,
+  });
+  const jobId = seeded.jobs.draft.id;
+  services.faults.failOnce('fileSystem.writeBase64');
+
+  await navigate('ReportPreview', {jobId});
+  await page.getByText('The report couldn’t be made').waitFor();
+
+  expect((await readState()).jobs[jobId].status).toBe('draft');
+  await getButton(page, 'Try again').click();
+  await waitForPreview(page);
+});
+
+test('leaving the preview removes its temporary files', async () => {
+  const app = await launchApp({seed: seedSampleLibrary});
+  const listTemporaryDirectories = () =>
+    fs.readdirSync(`${app.services.fileSystem.cacheDirectory}/temporary`);
+  await openPreview(app, app.seeded.jobs.ready);
+  expect(listTemporaryDirectories()).toHaveLength(1);
+
+  await getButton(app.page, 'Back').click();
+
+  await waitUntil(() => listTemporaryDirectories().length === 0);
+});
