@@ -6,7 +6,7 @@ import {createDefaultBusinessProfile} from '../src/domain/businessProfile';
 import {LAYOUTS, PAPERS} from '../src/domain/schemas';
 import {openLibrary} from '../src/store/openLibrary';
 import {importBackupFile} from './backup/importBackupFile';
-import {runWithFakeServices} from './benchmarks/measurement';
+import {runWithFakeServices} from './fakes/runWithFakeServices';
 
 const USAGE = `Usage: npm run render-report -- --backup FILE --job ID [--paper ${PAPERS.join('|')}] [--layout ${LAYOUTS.join('|')}] --output FILE`;
 const OPTION_NAMES = ['backup', 'job', 'paper', 'layout', 'output'];

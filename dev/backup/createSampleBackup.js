@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import {exportBackup} from '../../src/actions/exportBackup';
-import {runWithFakeServices} from '../benchmarks/measurement';
+import {runWithFakeServices} from '../fakes/runWithFakeServices';
 import {seedSampleLibrary} from '../sampleData/seedSampleLibrary';
 
 /** Resolves to the bytes of the sample library's backup. */

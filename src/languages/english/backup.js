@@ -6,6 +6,8 @@ export const backup = {
   import: 'Import backup',
   importMessage: 'Replace everything from a file',
   introTitle: 'Keep your work safe',
+  introMessage:
+    'One file holds every job, photo and sent report. Save it away from this phone.',
   newPhoneNotice:
     'Your jobs and photos are only on this phone. A new phone starts empty without a backup.',
   storageUsed: 'Storage used',
@@ -38,7 +40,8 @@ export const backup = {
     title: 'Backup exported',
     message:
       'Keep it somewhere other than this phone, such as your cloud drive or a computer.',
-    contents: '{{jobs}} · {{photos}} · {{size}}',
+    contents: '{{jobs}} and {{photos}}',
+    file: '{{fileName}} · {{size}}',
     missingFiles_one:
       '{{count}} file couldn’t be taken from this phone, so it isn’t in the backup.',
     missingFiles_other:
@@ -68,7 +71,7 @@ export const backup = {
     missingFiles_other:
       '{{count}} photos or reports are missing from this backup and will be left empty.',
     confirm: 'Replace all data',
-    exportFirst: 'Export this phone’s data first',
+    exportFirst: 'Export first',
   },
   imported: 'Backup imported: {{jobs}} and {{photos}}.',
   exportFailed: 'Backup not exported',

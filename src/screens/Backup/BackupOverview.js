@@ -18,7 +18,7 @@ export function BackupOverview({onExport, onImport}) {
         <EmptyState
           icon={Archive}
           title={t('backup.introTitle')}
-          message={t('backup.newPhoneNotice')}
+          message={t('backup.introMessage')}
         />
       </ScreenScrollView>
       <ActionPanel>

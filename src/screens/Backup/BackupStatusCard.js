@@ -42,7 +42,7 @@ function Figure({label, value, color = 'textStrong'}) {
   );
 }
 
-export function BackupStatusCard({children}) {
+export function BackupStatusCard() {
   const {t} = useTranslation();
   const {lastBackupAt} = useSelector(selectAppSettings);
   const byteCount = useStoredByteCount();
@@ -65,7 +65,9 @@ export function BackupStatusCard({children}) {
           color={lastBackupAt ? 'textStrong' : 'warning'}
         />
       </View>
-      {children}
+      <AppText variant="detail" color="textMuted">
+        {t('backup.newPhoneNotice')}
+      </AppText>
     </Card>
   );
 }

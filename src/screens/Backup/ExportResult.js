@@ -31,9 +31,9 @@ export function ExportResult({backup, onDone}) {
           message={t('backup.exported.message')}>
           <ListRow
             icon={FileArchive}
-            title={fileName}
-            subtitle={t('backup.exported.contents', {
-              ...describeCounts(counts),
+            title={t('backup.exported.contents', describeCounts(counts))}
+            subtitle={t('backup.exported.file', {
+              fileName,
               size: formatByteCount(size),
             })}
           />

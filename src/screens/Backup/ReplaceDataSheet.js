@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {BottomSheet} from '../../components/sheets/BottomSheet';
 import {CountsTable} from './CountsTable';
 
@@ -12,9 +13,6 @@ import {CountsTable} from './CountsTable';
  */
 export function ReplaceDataSheet({backup, currentCounts, onClose}) {
   const {t} = useTranslation();
-  const hasCurrentData = Object.values(currentCounts ?? {}).some(
-    count => count > 0,
-  );
   return (
     <BottomSheet
       title={t('backup.replace.title')}
@@ -26,19 +24,20 @@ export function ReplaceDataSheet({backup, currentCounts, onClose}) {
             label={t('backup.replace.confirm')}
             onPress={() => onClose('replace')}
           />
-          {hasCurrentData ? (
-            <Button
-              variant="secondary"
-              label={t('backup.replace.exportFirst')}
-              onPress={() => onClose('exportFirst')}
-            />
-          ) : (
+          <ButtonRow>
+            {currentCounts && (
+              <Button
+                variant="secondary"
+                label={t('backup.replace.exportFirst')}
+                onPress={() => onClose('exportFirst')}
+              />
+            )}
             <Button
               variant="secondary"
               label={t('common.cancel')}
               onPress={() => onClose()}
             />
-          )}
+          </ButtonRow>
         </>
       }>
       <AppText color="textMuted">

@@ -3,7 +3,6 @@ import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import {useTranslation} from 'react-i18next';
 
-import {AppText} from '../../components/AppText';
 import {ListRow} from '../../components/ListRow';
 import {SectionHeader} from '../../components/SectionHeader';
 import {BackupStatusCard} from '../Backup/BackupStatusCard';
@@ -14,11 +13,7 @@ export function BackupSection() {
   return (
     <>
       <SectionHeader title={t('backup.title')} />
-      <BackupStatusCard>
-        <AppText variant="detail" color="textMuted">
-          {t('backup.newPhoneNotice')}
-        </AppText>
-      </BackupStatusCard>
+      <BackupStatusCard />
       <ListRow
         icon={Upload}
         title={t('backup.export')}
