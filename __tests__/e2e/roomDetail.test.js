@@ -1,4 +1,5 @@
 import {DEVICES} from '../../dev/devices';
+import {seedFullJob} from '../../dev/sampleData/seedFullJob';
 import {getRoomChecklist} from '../../src/domain/checklists';
 import {addPhotoPair, getRoomPairs} from '../../src/domain/photoPairs';
 import {openRoom, seedSampleJob} from './support/jobScreens';
@@ -29,6 +30,7 @@ describe('pairs', () => {
     await press('Camera for Before photo', 'Take photo');
     await getButton('Replace Before photo').waitFor();
 
+    expect(await page.getByText(/^Pair \d/).innerText()).toBe('Pair 2 of 2');
     expect(getPairs(await readJob(), LIVING_ROOM)[1].beforeUri).not.toBeNull();
   });
 
@@ -56,6 +58,21 @@ describe('pairs', () => {
     ]);
   });
 
+  test('keeps the visible pair when the window narrows', async () => {
+    const {page, press, getButton} = await openRoom(KITCHEN, {
+      seed: seedFullJob,
+      viewport: DEVICES['tablet-portrait'].viewport,
+    });
+    await press('Next pair');
+    const slot = getButton('Missing Before photo');
+    await waitUntil(async () => (await slot.boundingBox()).x < 20);
+
+    await page.setViewportSize(DEVICES['small-phone'].viewport);
+    await waitUntil(async () => (await slot.boundingBox())?.width < 160);
+
+    expect(await page.getByText(/^Pair \d/).innerText()).toBe('Pair 2 of 5');
+  });
+
   test('removes one photo of a pair', async () => {
     const {job, press, readJob} = await openRoom(KITCHEN);
 
@@ -68,14 +85,16 @@ describe('pairs', () => {
 
   test('photos are at least 1.5 times as wide on a tablet', async () => {
     const {page, getButton} = await openRoom(KITCHEN);
-    const getWidth = async () =>
-      (await getButton(/^Before .* view photo$/).boundingBox()).width;
-    const phoneWidth = await getWidth();
+    const photo = getButton(/^Before .* view photo$/);
+    const phoneWidth = (await photo.boundingBox()).width;
 
     await page.setViewportSize(DEVICES['tablet-landscape'].viewport);
-    await waitUntil(async () => (await getWidth()) !== phoneWidth);
+    const tabletWidth = await waitUntil(async () => {
+      const width = (await photo.boundingBox())?.width;
+      return width !== phoneWidth && width;
+    });
 
-    expect(await getWidth()).toBeGreaterThanOrEqual(phoneWidth * 1.5);
+    expect(tabletWidth).toBeGreaterThanOrEqual(phoneWidth * 1.5);
   });
 });
 

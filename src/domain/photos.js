@@ -47,6 +47,11 @@ export function getPhoto(job, target) {
   };
 }
 
+/** Returns the annotated copy of the photo in `slot`, else its original, else null. */
+export function getDisplayedSlotUri(pair, slot) {
+  return pair[`${slot}AnnotatedUri`] ?? pair[`${slot}Uri`];
+}
+
 /** Returns the target of an issue's own photo or of the job photo that it links to, or null. */
 export function getIssuePhotoTarget(job, issue) {
   if (issue.photoUri) {

@@ -40,7 +40,11 @@ const type =
 async function scrollToEnd({page}) {
   await page.getByRole('button', {name: 'More actions'}).hover();
   await page.mouse.move(100, 300);
-  await page.mouse.wheel(0, 50000);
+  // A recycling list grows as its rows are measured.
+  for (let count = 0; count < 3; count++) {
+    await page.mouse.wheel(0, 50000);
+    await page.waitForTimeout(200);
+  }
 }
 
 function createScenario(name, seed, ...steps) {

@@ -1,6 +1,7 @@
 export const jobDetail = {
   subtitle: '{{property}} · {{date}}',
   ticks: 'Ticks',
+  allTicked: 'All ticked',
   fraction: '{{done}}/{{total}}',
   progress: '{{name}}: {{done}} of {{total}}',
   tickCount: '{{done}}/{{total}} ticks',
@@ -12,7 +13,7 @@ export const jobDetail = {
   rooms: 'Rooms',
   addRoom: 'Add room',
   reorder: 'Reorder',
-  reorderTitle: 'Reorder rooms',
+  editRooms: 'Edit rooms',
   reorderHint: 'Drag a room by its handle. The report follows this order.',
   roomActions: 'Actions for {{name}}',
   takePhoto: 'Take {{slot}} photo of {{name}}',

@@ -8,7 +8,7 @@ import {BottomSheet} from '../../components/sheets/BottomSheet';
 import {Touchable} from '../../components/Touchable';
 import {useLayout} from '../../components/useLayout';
 import {getRoomPairs} from '../../domain/photoPairs';
-import {getPhoto} from '../../domain/photos';
+import {getDisplayedSlotUri} from '../../domain/photos';
 import {PHOTO_SLOTS} from '../../domain/schemas';
 import {useDisplayUri} from '../../hooks/useLibrary';
 import {spacing} from '../../theme';
@@ -39,23 +39,23 @@ export function JobPhotoSheet({job, roomId, onClose}) {
 
   function renderPhoto({item}) {
     const {room, pair, slot} = item;
-    const {displayedUri} = getPhoto(job, {pairId: pair.id, slot});
     const slotName = t(`common.slot.${slot}`);
     const name = [room.name, pair.label].filter(Boolean).join(' · ');
     return (
-      <Touchable
-        aria-label={t('issueEditor.photo.option', {slot: slotName, name})}
-        onPress={() => onClose(item)}
-        style={styles.option}>
-        <PhotoSlot
-          uri={getDisplayUri(displayedUri)}
-          label={slotName}
-          style={styles.photo}
-        />
-        <AppText variant="detail" numberOfLines={1}>
+      <View style={styles.option}>
+        <Touchable
+          aria-label={t('issueEditor.photo.option', {slot: slotName, name})}
+          onPress={() => onClose(item)}>
+          <PhotoSlot
+            uri={getDisplayUri(getDisplayedSlotUri(pair, slot))}
+            label={slotName}
+            style={styles.photo}
+          />
+        </Touchable>
+        <AppText aria-hidden variant="detail" numberOfLines={1}>
           {name}
         </AppText>
-      </Touchable>
+      </View>
     );
   }
 

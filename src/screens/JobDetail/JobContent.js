@@ -32,8 +32,8 @@ export function JobContent({job, onAddRoom, onReorder}) {
 
   const roomGroup = {
     title: t('jobDetail.rooms'),
-    action: job.rooms.length > 1 && {
-      label: t('jobDetail.reorder'),
+    action: {
+      label: t(job.rooms.length > 1 ? 'jobDetail.reorder' : 'common.edit'),
       onPress: onReorder,
     },
     items: [

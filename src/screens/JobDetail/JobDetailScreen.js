@@ -5,7 +5,11 @@ import {useTranslation} from 'react-i18next';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
-import {useRetainedSelector} from '../../hooks/useRetainedSelector';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector';
+import {
+  useRetainedRecord,
+  useRetainedSelector,
+} from '../../hooks/useRetainedSelector';
 import {selectClient, selectJob, selectProperty} from '../../store/selectors';
 import {formatDate} from '../../utils/dates';
 import {JobContent} from './JobContent';
@@ -17,7 +21,9 @@ import {useJobMenu} from './useJobMenu';
 export function JobDetailScreen({route}) {
   const {t} = useTranslation();
   const {jobId} = route.params;
-  const job = useRetainedSelector(state => selectJob(state, jobId));
+  const job = useRetainedRecord(
+    useFocusedSelector(state => selectJob(state, jobId)),
+  );
   const client = useRetainedSelector(state =>
     selectClient(state, job.clientId),
   );

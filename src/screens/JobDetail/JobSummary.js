@@ -6,6 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
+import {Icon} from '../../components/Icon';
 import {ProgressBar} from '../../components/ProgressBar';
 import {StatusChip} from '../../components/StatusChip';
 import {
@@ -40,11 +41,33 @@ function ProgressMeter({name, done, total}) {
   );
 }
 
+function TickAllControl({job}) {
+  const {t} = useTranslation();
+  const tickAll = useTickAll(job.id, job.checklistItems);
+  if (job.checklistItems.every(item => item.done)) {
+    return (
+      <View style={[styles.row, styles.allTicked]}>
+        <Icon icon={CheckCheck} color="accent" size={18} />
+        <AppText variant="detail" color="textMuted">
+          {t('jobDetail.allTicked')}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <Button
+      variant="tonal"
+      isCompact
+      icon={CheckCheck}
+      label={t('roomDetail.checklist.tickAll')}
+      onPress={tickAll}
+    />
+  );
+}
+
 export function JobSummary({job}) {
   const {t} = useTranslation();
   const {photoPairs, checklistItems, rooms, issues} = job;
-  const tickAll = useTickAll(job.id, checklistItems);
-  const doneCount = countDoneItems(checklistItems);
   const missingCount = getMissingPhotoCount(photoPairs);
   const counts = [
     t('jobDetail.noteCount', {count: rooms.filter(room => room.note).length}),
@@ -71,12 +94,12 @@ export function JobSummary({job}) {
           ))}
           <ProgressMeter
             name={t('jobDetail.ticks')}
-            done={doneCount}
+            done={countDoneItems(checklistItems)}
             total={checklistItems.length}
           />
         </View>
       )}
-      <View style={[styles.row, styles.footer]}>
+      <View style={styles.row}>
         <View style={styles.counts}>
           {missingCount > 0 && (
             <Chip
@@ -88,15 +111,7 @@ export function JobSummary({job}) {
             {counts.join(' · ')}
           </AppText>
         </View>
-        {doneCount < checklistItems.length && (
-          <Button
-            variant="tonal"
-            isCompact
-            icon={CheckCheck}
-            label={t('roomDetail.checklist.tickAll')}
-            onPress={tickAll}
-          />
-        )}
+        {checklistItems.length > 0 && <TickAllControl job={job} />}
       </View>
     </Card>
   );
@@ -107,14 +122,13 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   title: {flex: 1, minWidth: 0},
   meters: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
-  meter: {flexGrow: 1, flexBasis: 0, justifyContent: 'flex-end', gap: 6},
+  meter: {flexGrow: 1, gap: 6},
   meterText: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
-  footer: {minHeight: sizes.touchTarget},
+  allTicked: {minHeight: sizes.touchTarget},
   counts: {
     flex: 1,
     flexDirection: 'row',

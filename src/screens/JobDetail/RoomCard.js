@@ -11,6 +11,11 @@ import {PHOTO_SLOTS} from '../../domain/schemas';
 import {spacing} from '../../theme';
 import {SlotThumbnail} from './SlotThumbnail';
 
+/** A line may break between the details, but not inside one. */
+function joinDetails(details) {
+  return details.map(text => text.replaceAll(' ', '\u00A0')).join(' · ');
+}
+
 /** Takes one result of `getRoomSummaries` as its props, so it renders only when its room changes. */
 export const RoomCard = memo(function RoomCard({
   room,
@@ -47,7 +52,7 @@ export const RoomCard = memo(function RoomCard({
         </AppText>
         {details.length > 0 && (
           <AppText variant="detail" color="textMuted">
-            {details.join('\u00A0· ')}
+            {joinDetails(details)}
           </AppText>
         )}
       </Touchable>

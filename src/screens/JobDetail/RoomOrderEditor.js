@@ -23,7 +23,11 @@ export function RoomOrderEditor({job, onDone}) {
   const {t} = useTranslation();
   const {openMenu} = useSheets();
   const {applyEdit} = useEditJob(job.id);
-  const getRoomMenuItems = useRoomMenuItems(job);
+  const getRoomMenuItems = useRoomMenuItems(job, () => {
+    if (job.rooms.length === 1) {
+      onDone();
+    }
+  });
   useAndroidBack(onDone);
 
   const renderRoom = (room, {handle}) => (
@@ -47,7 +51,7 @@ export function RoomOrderEditor({job, onDone}) {
   return (
     <Screen>
       <Header
-        title={t('jobDetail.reorderTitle')}
+        title={t('jobDetail.editRooms')}
         subtitle={t('common.roomCount', {count: job.rooms.length})}
         onBack={onDone}
       />

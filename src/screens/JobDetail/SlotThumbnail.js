@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {PhotoLabel} from '../../components/PhotoLabel';
 import {PhotoSlot} from '../../components/PhotoSlot';
 import {Touchable} from '../../components/Touchable';
+import {getDisplayedSlotUri} from '../../domain/photos';
 import {useDisplayUri} from '../../hooks/useLibrary';
 import {usePhotoActions} from '../../hooks/usePhotoActions';
 import {colors, radius, spacing} from '../../theme';
@@ -24,7 +25,7 @@ export function SlotThumbnail({
   const {t} = useTranslation();
   const getDisplayUri = useDisplayUri();
   const {takePhoto} = usePhotoActions(room.jobId);
-  const uri = pair[`${slot}AnnotatedUri`] ?? pair[`${slot}Uri`];
+  const uri = getDisplayedSlotUri(pair, slot);
   const slotName = t(`common.slot.${slot}`);
   const photo = t(uri ? 'jobDetail.viewPhoto' : 'jobDetail.takePhoto', {
     slot: slotName,
@@ -32,18 +33,20 @@ export function SlotThumbnail({
   });
 
   return (
-    <Touchable
-      aria-label={
-        missingCount > 0
-          ? t('jobDetail.slotMissing', {photo, count: missingCount})
-          : photo
-      }
-      onPress={uri ? onOpenRoom : () => takePhoto({pairId: pair.id, slot})}
-      style={isLarge ? styles.large : styles.small}>
-      <PhotoSlot uri={getDisplayUri(uri)} style={styles.slot} />
-      {isLarge && <PhotoLabel text={slotName} />}
+    <View style={isLarge ? styles.large : styles.small}>
+      <Touchable
+        aria-label={
+          missingCount > 0
+            ? t('jobDetail.slotMissing', {photo, count: missingCount})
+            : photo
+        }
+        onPress={uri ? onOpenRoom : () => takePhoto({pairId: pair.id, slot})}
+        style={styles.slot}>
+        <PhotoSlot uri={getDisplayUri(uri)} style={styles.slot} />
+        {isLarge && <PhotoLabel text={slotName} />}
+      </Touchable>
       {missingCount > 0 && (
-        <View style={styles.badge}>
+        <View aria-hidden testID="missing-badge" style={styles.badge}>
           <AppText
             variant="captionStrong"
             color="textStrong"
@@ -52,7 +55,7 @@ export function SlotThumbnail({
           </AppText>
         </View>
       )}
-    </Touchable>
+    </View>
   );
 }
 
@@ -71,5 +74,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.full,
     backgroundColor: colors.danger,
+    pointerEvents: 'none',
   },
 });

@@ -29,11 +29,10 @@ function PageArrow({icon, label, onPress, style}) {
 }
 
 /** Shows one pair at a time. A swipe or an arrow turns the page. */
-export function PairPager({job, pairs, pairIndex, onPairIndexChange}) {
+export function PairPager({jobId, pairs, pairIndex, onPairIndexChange}) {
   const {t} = useTranslation();
   const layout = useLayout();
   const listRef = useRef(null);
-  const [initialIndex] = useState(pairIndex);
   const [width, setWidth] = useState(0);
   const pageWidth = width + GAP;
   const height = Math.min(
@@ -46,8 +45,11 @@ export function PairPager({job, pairs, pairIndex, onPairIndexChange}) {
   }
 
   function handleScroll({nativeEvent}) {
-    const index = Math.round(nativeEvent.contentOffset.x / pageWidth);
-    onPairIndexChange(Math.max(0, index));
+    // A screen that is covered by another reports an empty layout at offset 0.
+    if (nativeEvent.layoutMeasurement.width > 0) {
+      const index = Math.round(nativeEvent.contentOffset.x / pageWidth);
+      onPairIndexChange(Math.max(0, index));
+    }
   }
 
   const renderPair = ({item: pair, index}) => (
@@ -55,7 +57,7 @@ export function PairPager({job, pairs, pairIndex, onPairIndexChange}) {
       aria-hidden={index !== pairIndex}
       style={[styles.page, {width: pageWidth, height}]}>
       {PHOTO_SLOTS.map(slot => (
-        <PairSlot key={slot} job={job} target={{pairId: pair.id, slot}} />
+        <PairSlot key={slot} jobId={jobId} pair={pair} slot={slot} />
       ))}
     </View>
   );
@@ -68,6 +70,8 @@ export function PairPager({job, pairs, pairIndex, onPairIndexChange}) {
       style={[styles.frame, {height}]}>
       {width > 0 && (
         <FlatList
+          // At a new width, the old offset would point at another pair.
+          key={width}
           ref={listRef}
           horizontal
           pagingEnabled
@@ -80,12 +84,12 @@ export function PairPager({job, pairs, pairIndex, onPairIndexChange}) {
             length: pageWidth,
             offset: index * pageWidth,
           })}
-          initialScrollIndex={Math.min(initialIndex, pairs.length - 1)}
+          initialScrollIndex={pairIndex}
           initialNumToRender={1}
           windowSize={3}
           scrollEventThrottle={16}
           onScroll={handleScroll}
-          // The size changes when a pair is added or deleted, and when the device rotates.
+          // The size changes when a pair is added or deleted.
           onContentSizeChange={() => scrollToPair(pairIndex, {animated: false})}
           style={{width: pageWidth}}
         />

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -19,11 +19,19 @@ function findEmptySlot(pair) {
   return PHOTO_SLOTS.find(slot => !pair[`${slot}Uri`]);
 }
 
-/** The room's pairs, opened at the first that misses a photo. The buttons act on the visible pair. */
-export function PairSection({job, room}) {
+/**
+ * The room's pairs, opened at the first that misses a photo. The buttons act on
+ * the visible pair. Memoized, so that a tick or a saved note does not render it.
+ * @param {object[]} props.photoPairs The pairs of the whole job.
+ */
+export const PairSection = memo(function PairSection({
+  jobId,
+  roomId,
+  photoPairs,
+}) {
   const {t} = useTranslation();
-  const {applyEdit} = useEditJob(job.id);
-  const pairs = getRoomPairs(job, room.id);
+  const {applyEdit} = useEditJob(jobId);
+  const pairs = getRoomPairs({photoPairs}, roomId);
   const [selectedIndex, setSelectedIndex] = useState(() =>
     Math.max(0, pairs.findIndex(findEmptySlot)),
   );
@@ -31,10 +39,10 @@ export function PairSection({job, room}) {
   const pair = pairs[pairIndex];
 
   function addPair() {
-    if (job.photoPairs.length < MAX_COUNT_PER_JOB.photoPairs) {
+    if (photoPairs.length < MAX_COUNT_PER_JOB.photoPairs) {
       setSelectedIndex(pairs.length);
     }
-    applyEdit(addPhotoPair, {roomId: room.id});
+    applyEdit(addPhotoPair, {roomId});
   }
 
   if (!pair) {
@@ -55,7 +63,7 @@ export function PairSection({job, room}) {
   return (
     <View style={styles.section}>
       <PairPager
-        job={job}
+        jobId={jobId}
         pairs={pairs}
         pairIndex={pairIndex}
         onPairIndexChange={setSelectedIndex}
@@ -64,7 +72,7 @@ export function PairSection({job, room}) {
         {PHOTO_SLOTS.map(slot => (
           <SlotButtons
             key={slot}
-            jobId={job.id}
+            jobId={jobId}
             pair={pair}
             slot={slot}
             isMainAction={slot === findEmptySlot(pair)}
@@ -72,7 +80,7 @@ export function PairSection({job, room}) {
         ))}
       </View>
       <PairToolbar
-        jobId={job.id}
+        jobId={jobId}
         pair={pair}
         position={t('roomDetail.pair.position', {
           position: pairIndex + 1,
@@ -82,7 +90,7 @@ export function PairSection({job, room}) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: {gap: spacing.sm},

@@ -83,7 +83,11 @@ export function RoomEditor({job, room}) {
         contentContainerStyle={hasTwoColumns ? styles.columns : styles.column}
         {...scrollViewProps}>
         <View style={hasTwoColumns && styles.photoColumn}>
-          <PairSection job={job} room={room} />
+          <PairSection
+            jobId={job.id}
+            roomId={room.id}
+            photoPairs={job.photoPairs}
+          />
         </View>
         <View style={hasTwoColumns && styles.textColumn}>
           <ChecklistSection job={job} room={room} />
