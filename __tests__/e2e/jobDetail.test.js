@@ -64,6 +64,16 @@ test('Undo keeps the ticks that were made before Tick all', async () => {
   expect((await readJob()).checklistItems).toEqual(job.checklistItems);
 });
 
+test('shows the ticks made in a room after going back', async () => {
+  const {page, press} = await openJob();
+
+  await press(/^Living room/, 'Tick all', 'Back');
+
+  expect(
+    await page.getByRole('button', {name: /^Living room/}).innerText(),
+  ).toMatch(/5\/5\sticks/);
+});
+
 test('dragging a handle moves the room', async () => {
   const {page, press, getButton, readJob} = await openJob();
   await press('Reorder');

@@ -1,13 +1,14 @@
 import {buildSampleJob} from '../../sampleData/sampleRecords';
 import {seedFullJob} from '../../sampleData/seedFullJob';
 import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
+import {seedSentReport} from '../../sampleData/seedSentReports';
 
-const withJob = selectJob => async services => {
-  const library = await seedSampleLibrary(services);
-  return {...library, job: selectJob(library)};
+const withJob = (seedLibrary, jobName) => async services => {
+  const library = await seedLibrary(services);
+  return {...library, job: library.jobs[jobName]};
 };
-const seedDraft = withJob(({jobs}) => jobs.draft);
-const seedSent = withJob(({jobs}) => jobs.sent);
+const seedDraft = withJob(seedSampleLibrary, 'draft');
+const seedSent = withJob(seedSentReport, 'sent');
 
 const withNewJob = rooms => async services => {
   const library = await seedSampleLibrary(services);
