@@ -99,6 +99,24 @@ describe('a stored report', () => {
     expect(await library.shareAgain()).toMatchObject({outcome: 'completed'});
   });
 
+  test('is mailed to the client’s current address', async () => {
+    const {store, clientId, report, getLastShare} =
+      await createLibraryAfterSend();
+    await store.dispatch(
+      saveClient({
+        id: clientId,
+        name: 'Sample Lettings',
+        email: 'new@example.com',
+      }),
+    );
+
+    await store.dispatch(
+      shareStoredReport({reportId: report.id, channel: 'mail'}),
+    );
+
+    expect(getLastShare().recipient).toBe('new@example.com');
+  });
+
   test('says so when its PDF is missing', async () => {
     const library = await createLibraryAfterSend();
     await library.files.removeFiles([library.report.pdfUri]);

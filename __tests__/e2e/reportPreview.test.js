@@ -2,8 +2,17 @@ import fs from 'node:fs';
 
 import {seedSampleLibrary} from '../../dev/sampleData/seedSampleLibrary';
 import {addPhotoPair} from '../../src/domain/photoPairs';
+import {removePhoto} from '../../src/domain/photos';
 import {launchApp, waitUntil} from './support/launchApp';
 import {getButton, openPreview, waitForPreview} from './support/reportSteps';
+
+/** Returns a seed that applies `transformJob` to the sample job that is ready. */
+const seedEditedJob = transformJob => async services => {
+  const library = await seedSampleLibrary(services);
+  const {ready} = library.jobs;
+  await library.saveRecords({jobs: {[ready.id]: transformJob(ready)}});
+  return library;
+};
 
 test('a preview moves a draft to ready', async () => {
   const app = await launchApp({seed: seedSampleLibrary});
@@ -29,14 +38,7 @@ test('switching the layout processes no photo again', async () => {
 
 test('empty pairs can be removed from the warning', async () => {
   const app = await launchApp({
-    async seed(services) {
-      const library = await seedSampleLibrary(services);
-      const {ready} = library.jobs;
-      await library.saveRecords({
-        jobs: {[ready.id]: addPhotoPair(ready, {roomId: ready.rooms[0].id})},
-      });
-      return library;
-    },
+    seed: seedEditedJob(job => addPhotoPair(job, {roomId: job.rooms[0].id})),
   });
   const {page, seeded, readState} = app;
   const job = seeded.jobs.ready;
@@ -47,6 +49,25 @@ test('empty pairs can be removed from the warning', async () => {
 
   await getButton(page, 'Fix').waitFor({state: 'detached'});
   expect((await readState()).jobs[job.id].photoPairs).toEqual(job.photoPairs);
+});
+
+test('a missing photo is taken from the warning and appears in the preview', async () => {
+  const app = await launchApp({
+    seed: seedEditedJob(job =>
+      removePhoto(job, {target: {pairId: job.photoPairs[3].id, slot: 'after'}}),
+    ),
+  });
+  const {page, seeded, readState} = app;
+  const job = seeded.jobs.ready;
+  await openPreview(app, job);
+
+  await getButton(page, 'Take it').click();
+  await page.getByRole('button', {name: /^Take .*photo/}).click();
+
+  await waitForPreview(page, 'Photo 8');
+  expect(
+    (await readState()).jobs[job.id].photoPairs[3].afterUri,
+  ).not.toBeNull();
 });
 
 test('a failed preview leaves a draft as it is until a retry succeeds', async () => {

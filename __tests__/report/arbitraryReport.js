@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {MAX_LENGTH} from '../../src/domain/limits';
 import {ISSUE_TYPES} from '../../src/domain/schemas';
 
-const FRAGMENTS = [
+export const FRAGMENTS = [
   'The floor was mopped twice. ',
   'W',
   'WM WWW @%',

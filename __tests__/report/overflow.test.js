@@ -5,7 +5,12 @@ import {LAYOUTS, PAPERS} from '../../src/domain/schemas';
 import {buildReportContent} from '../../src/report/content';
 import {getContentArea, PAPER_SIZES} from '../../src/report/geometry';
 import {renderReport} from '../../src/report/renderReport';
-import {recordsArbitrary, sizedImages} from './arbitraryReport';
+import {
+  buildRecords,
+  FRAGMENTS,
+  recordsArbitrary,
+  sizedImages,
+} from './arbitraryReport';
 
 const RUN_COUNT = Number(process.env.REPORT_RUN_COUNT ?? 4);
 const FONTS = {
@@ -77,30 +82,52 @@ async function countPdfPages(paper) {
   return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
 }
 
+async function expectToFitPages(records, {paper, layout, font}) {
+  const {html, pageCount} = renderReport(buildReportContent(records), {
+    paper,
+    layout,
+    reportNumber: 1,
+    images: sizedImages,
+  });
+
+  await page.setContent(FONTS[font](html));
+
+  expect(
+    await page.evaluate(listLayoutFaults, getContentArea(paper).height),
+  ).toEqual([]);
+  expect(await countPdfPages(paper)).toBe(pageCount);
+}
+
 test.each(CASES)(
   'random jobs fit their planned $paper $layout pages in the $font font',
-  async ({paper, layout, font, seed}) => {
-    const property = fc.asyncProperty(recordsArbitrary, async records => {
-      const {html, pageCount} = renderReport(buildReportContent(records), {
-        paper,
-        layout,
-        reportNumber: 1,
-        images: sizedImages,
-      });
-
-      await page.setContent(FONTS[font](html));
-
-      expect(
-        await page.evaluate(listLayoutFaults, getContentArea(paper).height),
-      ).toEqual([]);
-      expect(await countPdfPages(paper)).toBe(pageCount);
-    });
+  async ({seed, ...options}) => {
+    const property = fc.asyncProperty(recordsArbitrary, records =>
+      expectToFitPages(records, options),
+    );
 
     await fc.assert(property, {
       seed,
       numRuns: RUN_COUNT,
       endOnFailure: true,
       unbiased: true,
+    });
+  },
+);
+
+test.each(Object.keys(FONTS))(
+  'full pages of each kind of text fit in the %s font',
+  async font => {
+    const rooms = FRAGMENTS.filter(fragment => !fragment.includes('\n')).map(
+      fragment => ({
+        name: 'Kitchen',
+        note: fragment.repeat(Math.ceil(4000 / fragment.length)),
+      }),
+    );
+
+    await expectToFitPages(buildRecords({rooms}), {
+      paper: 'Letter',
+      layout: 'sideBySide',
+      font,
     });
   },
 );

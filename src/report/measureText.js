@@ -10,6 +10,8 @@ const SAFETY_FACTOR = 1.03;
 const SCRIPT_WIDTHS = [
   // Long dashes, Arabic word ligatures and cuneiform.
   {pattern: /[\u2e3a\u2e3b\ufdfa-\ufdfd\u{12000}-\u{1254f}]/u, width: 12},
+  // Arabic seen, sheen, sad and dad, whose final forms have a wide bowl.
+  {pattern: /[\u0633-\u0636\u069a-\u069e]/, width: 1.4},
   {pattern: /[\u0590-\u05ff\u0e00-\u0e7f\u1e00-\u1eff]/, width: 1},
   {pattern: /[\u0600-\u06ff\u3000-\u9fff\uac00-\ud7af]/, width: 1.1},
 ];

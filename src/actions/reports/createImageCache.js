@@ -7,7 +7,6 @@ export function createImageCache({services, files}) {
   const {fileSystem, imageProcessor} = services;
   const copies = new Map();
   let directory = null;
-  let isDisposed = false;
 
   async function createPath(extension) {
     // The system may empty the cache at any time.
@@ -47,7 +46,6 @@ export function createImageCache({services, files}) {
 
   /** Never rejects: a later launch removes a directory that remains. */
   async function dispose() {
-    isDisposed = true;
     if (directory) {
       await fileSystem.remove(directory).catch(() => {});
     }
@@ -69,9 +67,6 @@ export function createImageCache({services, files}) {
       }
       const copy = await createCopy(uri, {encodings, maxBytes});
       copies.set(key, copy);
-      if (isDisposed) {
-        await dispose();
-      }
       return copy;
     },
   };

@@ -1,6 +1,10 @@
 import {t} from '../../languages/i18n';
 import {getReportFileName, getReportMessage} from '../../report/message';
-import {selectBusinessProfile} from '../../store/selectors';
+import {
+  selectBusinessProfile,
+  selectClient,
+  selectJob,
+} from '../../store/selectors';
 import {createTemporaryDirectory} from '../../store/temporaryFiles';
 import {assertNotCancelled} from '../../utils/cancellation';
 import {UserError} from '../../utils/UserError';
@@ -70,6 +74,12 @@ export const hasStoredPdf =
     );
   };
 
+/** The client's address may have been corrected since the report was sent. */
+function selectRecipient(state, {jobId, recipientEmail}) {
+  const client = selectClient(state, selectJob(state, jobId)?.clientId);
+  return client?.email ?? recipientEmail;
+}
+
 /** Shares a stored report again, which is never gated or counted. See `deliverReport`. */
 export const shareStoredReport =
   ({reportId, channel}) =>
@@ -81,7 +91,10 @@ export const shareStoredReport =
       });
     }
     return dispatch(
-      deliverReport(report, {channel, recipient: report.recipientEmail}),
+      deliverReport(report, {
+        channel,
+        recipient: selectRecipient(getState(), report),
+      }),
     );
   };
 

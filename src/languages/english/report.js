@@ -84,7 +84,7 @@ export const reportPreview = {
     '{{count}} photos couldn’t be opened and are left out',
   unreadableLogo: 'Your logo couldn’t be opened',
   openJob: 'Open job',
-  noProfile: 'Put your business name and logo on the cover',
+  noProfile: 'Add your name and logo to the cover',
   noRooms: {
     title: 'Nothing to report yet',
     message: 'Add a room to this job, then preview its report.',

@@ -4,11 +4,16 @@ import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {ListRow} from '../../components/ListRow';
+import {useLayout} from '../../components/useLayout';
 import {formatReportName} from '../../report/message';
 import {formatDate} from '../../utils/dates';
 
+/** In a narrower window the recipient's address needs the icon's space. */
+const MIN_WIDTH_WITH_ICON = 360;
+
 export function ReportRow({report, onPress}) {
   const {t} = useTranslation();
+  const {width, hasLargeText} = useLayout();
   const {clientName, propertyLabel, recipientEmail, sentAt} = report;
   const delivery = recipientEmail
     ? t('reportHistory.sentTo', {recipient: recipientEmail})
@@ -19,7 +24,9 @@ export function ReportRow({report, onPress}) {
   ];
   return (
     <ListRow
-      icon={FileCheck}
+      icon={
+        width >= MIN_WIDTH_WITH_ICON && !hasLargeText ? FileCheck : undefined
+      }
       tone="accent"
       title={propertyLabel || t('report.name')}
       subtitle={clientName}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SegmentedControl} from '../../components/SegmentedControl';
+import {useLayout} from '../../components/useLayout';
 import {LAYOUTS, PAPERS} from '../../domain/schemas';
 import {spacing} from '../../theme';
 
@@ -10,8 +11,9 @@ const CHOICES = {paper: PAPERS, layout: LAYOUTS};
 /** @param {{paper: string, layout: string}} props.format */
 export function FormatControls({format, onChange}) {
   const {t} = useTranslation();
+  const {hasLargeText} = useLayout();
   return (
-    <View style={styles.row}>
+    <View style={[styles.controls, !hasLargeText && styles.row]}>
       {Object.entries(CHOICES).map(([name, values]) => (
         <SegmentedControl
           key={name}
@@ -30,7 +32,8 @@ export function FormatControls({format, onChange}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.sm},
+  controls: {gap: spacing.sm},
+  row: {flexDirection: 'row'},
   paper: {flexGrow: 1},
   layout: {flexGrow: 2, flexShrink: 1},
 });

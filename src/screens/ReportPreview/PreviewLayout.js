@@ -4,7 +4,7 @@ import {ActionPanel} from '../../components/ActionPanel';
 import {useLayout} from '../../components/useLayout';
 import {spacing} from '../../theme';
 
-const SIDEBAR_WIDTH = 360;
+const SIDEBAR_WIDTH = 400;
 
 /** Puts the controls above and below the pages, or beside them in a wide landscape window. */
 export function PreviewLayout({controls, pages, actions}) {
@@ -39,10 +39,9 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   row: {flexDirection: 'row'},
   sidebar: {width: SIDEBAR_WIDTH},
-  topControls: {flexGrow: 0, maxHeight: '42%'},
+  topControls: {flexGrow: 0, maxHeight: '44%', marginBottom: spacing.sm},
   controls: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
   },
 });

@@ -24,6 +24,9 @@ import {useImageCache} from './useImageCache';
 import {useReportPreview} from './useReportPreview';
 import {useSendReport} from './useSendReport';
 
+/** The system may end the web view's process while the mail app is in front. */
+const MAX_VIEW_RELOAD_COUNT = 2;
+
 /** @param props.source The result of `selectReportSource` for a job with rooms. */
 export function ReportPreview({source, format, onFormatChange, onRetry}) {
   const {t} = useTranslation();
@@ -44,7 +47,8 @@ export function ReportPreview({source, format, onFormatChange, onRetry}) {
     ...format,
   });
   const {send, cancel, phase} = useSendReport({...options, imageCache});
-  const [viewError, setViewError] = useState(null);
+  const [viewErrors, setViewErrors] = useState([]);
+  const viewError = viewErrors[MAX_VIEW_RELOAD_COUNT];
 
   if (error || viewError) {
     return (
@@ -69,9 +73,10 @@ export function ReportPreview({source, format, onFormatChange, onRetry}) {
     <>
       {preview && (
         <HtmlView
+          key={viewErrors.length}
           path={preview.htmlPath}
           accessibilityLabel={t('reportPreview.pages')}
-          onError={setViewError}
+          onError={newError => setViewErrors([...viewErrors, newError])}
           style={styles.pages}
         />
       )}

@@ -19,6 +19,8 @@ import {ShareAgainPanel} from './ShareAgainPanel';
 import {UnavailablePdf} from './UnavailablePdf';
 import {useStoredPdf} from './useStoredPdf';
 
+const MAX_PAGE_WIDTH = 840;
+
 export function ReportViewerScreen({navigation, route}) {
   const {t} = useTranslation();
   const {PdfView} = useServices();
@@ -74,5 +76,10 @@ export function ReportViewerScreen({navigation, route}) {
 }
 
 const styles = StyleSheet.create({
-  document: {flex: 1},
+  document: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_PAGE_WIDTH,
+  },
 });
