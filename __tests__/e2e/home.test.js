@@ -64,3 +64,15 @@ test('mounts only the visible rows of 2,500 jobs and 500 clients', async () => {
   expect(await clientRows.count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
   expect(await jobCards.count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
 });
+
+test('shows a repeated job on return, however far the list was scrolled', async () => {
+  const {page} = await launchApp({seed: seedSampleLibrary});
+  await pressButton(getJobCard(page, 'Station Road'), 'Repeat');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+
+  const draftCard = getJobCard(page, '12 missing');
+  await draftCard.waitFor();
+  expect((await draftCard.boundingBox()).y).toBeGreaterThan(0);
+});

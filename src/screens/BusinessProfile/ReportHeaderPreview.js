@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {Photo} from '../../components/Photo';
 import {radius, reportColors, spacing} from '../../theme';
+import {LogoPreview} from './LogoPreview';
 
 const CONTACT_FIELD_NAMES = ['phone', 'email', 'website'];
 
@@ -33,13 +33,7 @@ export function ReportHeaderPreview({control, logoDisplayUri}) {
     <View style={styles.container}>
       <View aria-hidden testID="report-header-preview" style={styles.paper}>
         <View style={styles.letterhead}>
-          {logoDisplayUri && (
-            <Photo
-              uri={logoDisplayUri}
-              resizeMode="contain"
-              style={styles.logo}
-            />
-          )}
+          {logoDisplayUri && <LogoPreview uri={logoDisplayUri} />}
           <PaperText
             variant="label"
             color={companyName ? 'text' : 'muted'}
@@ -91,7 +85,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     height: 44,
   },
-  logo: {width: 44, height: 44, backgroundColor: reportColors.paper},
   companyName: {flex: 1, minWidth: 0},
   contacts: {maxWidth: '42%'},
   smallPrint: {fontSize: 10, lineHeight: 14},

@@ -57,7 +57,12 @@ export function HomeScreen({navigation}) {
     <Screen>
       <HomeTitleBar canSearch={hasJobs} onSearch={() => setIsSearching(true)} />
       {hasJobs ? (
-        <JobList entries={entries} header={<HomeListHeader />} />
+        <JobList
+          // The key returns the list to the top, where a new job appears.
+          key={entries[0].job.id}
+          entries={entries}
+          header={<HomeListHeader />}
+        />
       ) : (
         <ScreenScrollView isFullWidth contentContainerStyle={styles.empty}>
           <HomeListHeader />
