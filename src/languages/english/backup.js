@@ -40,8 +40,7 @@ export const backup = {
     title: 'Backup exported',
     message:
       'Keep it somewhere other than this phone, such as your cloud drive or a computer.',
-    contents: '{{jobs}} and {{photos}}',
-    file: '{{fileName}} · {{size}}',
+    contents: '{{jobs}} · {{photos}} · {{size}}',
     missingFiles_one:
       '{{count}} file couldn’t be taken from this phone, so it isn’t in the backup.',
     missingFiles_other:

@@ -31,11 +31,11 @@ export function ExportResult({backup, onDone}) {
           message={t('backup.exported.message')}>
           <ListRow
             icon={FileArchive}
-            title={t('backup.exported.contents', describeCounts(counts))}
-            subtitle={t('backup.exported.file', {
-              fileName,
+            title={t('backup.exported.contents', {
+              ...describeCounts(counts),
               size: formatByteCount(size),
             })}
+            subtitle={fileName}
           />
         </EmptyState>
       </ScreenScrollView>
