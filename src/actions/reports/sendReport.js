@@ -4,6 +4,7 @@ import {selectEntitlement} from '../../store/selectors';
 import {createId} from '../../utils/createId';
 import {UserError} from '../../utils/UserError';
 import {commitChanges} from '../commitChanges';
+import {resizeJobPhotos} from '../photoResizing';
 import {
   selectNextReportNumber,
   selectRepeatedReport,
@@ -125,6 +126,8 @@ export const sendReport = options => async (dispatch, getState) => {
   }
   sendingStores.add(getState);
   try {
+    // Resizing changes photo URIs, which `contentHash` covers.
+    await dispatch(resizeJobPhotos(options.jobId));
     const {client} = selectReportSource(getState(), options.jobId).records;
     const sendOptions = {...options, recipient: client.email};
     const repeatedReport = selectRepeatedReport(getState(), options);
