@@ -1,5 +1,7 @@
 /** A notice from react-native-web that has no counterpart on a phone. */
 const NATIVE_DRIVER_NOTICE = /`useNativeDriver` is not supported/;
+/** The browser can request a shot just as its resized file replaces it. */
+const RESIZED_SHOT_NOTICE = /status of 404 .*\.full\.jpg\)$/;
 
 /**
  * Returns an array that collects each console error or warning, uncaught
@@ -8,7 +10,11 @@ const NATIVE_DRIVER_NOTICE = /`useNativeDriver` is not supported/;
  */
 export function watchForProblems(page, {origin, allowedProblems}) {
   const problems = [];
-  const ignoredPatterns = [NATIVE_DRIVER_NOTICE, ...allowedProblems];
+  const ignoredPatterns = [
+    NATIVE_DRIVER_NOTICE,
+    RESIZED_SHOT_NOTICE,
+    ...allowedProblems,
+  ];
 
   function addProblem(description) {
     if (!ignoredPatterns.some(pattern => pattern.test(description))) {

@@ -9,6 +9,7 @@ import {buildJob} from '../../../src/domain/jobs';
 import {getSampleRooms} from '../../sampleData/sampleRecords';
 import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
 
+const SLOW_RESIZE_MS = 3000;
 const HALLWAY_INDEX = 5;
 const CLEAN_LIVING_ROOM_SCENE_INDEX = 9;
 
@@ -145,6 +146,23 @@ const photoScenarios = [
   {
     name: 'photo-viewer',
     run: app => app.navigate('PhotoViewer', getPhotoParams(app, 0)),
+  },
+  {
+    name: 'photo-import-progress',
+    async run(app) {
+      const {files, jobs} = app.seeded;
+      const {id: jobId, rooms, photoPairs} = jobs.draft;
+      const paths = photoPairs.map(pair => files.getPath(pair.beforeUri));
+      app.services.photoPicker.setNextResult({paths});
+      app.services.faults.setDelay(
+        'imageProcessor.resizeImage',
+        SLOW_RESIZE_MS,
+      );
+      await app.navigate('RoomDetail', {jobId, roomId: rooms[0].id});
+      await pressButton(app, 'More actions');
+      await pressButton(app, 'Add Before photos from library');
+      await app.page.getByText('Photo 2 of 6').waitFor();
+    },
   },
   {name: 'photo-viewer-annotated', run: viewAnnotatedPhoto},
   {
