@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 
 import {PDF_TIMEOUT_MS, printPdf} from '../../src/actions/reports/printPdf';
+import {MAX_PDF_BYTES} from '../../src/report/imageBudget';
 import {expectFilesToMatchRecords} from '../support/photoLibrary';
 import {createReportLibrary, runDuringMail} from '../support/reportLibrary';
 import {
@@ -97,6 +98,48 @@ test('a photo that is replaced during preparation is still printed', async () =>
   await library.send();
 
   expect(library.pdfRequests[0].html).toContain('data:image/jpeg');
+});
+
+describe('a PDF above the size limit', () => {
+  /** Pads the first `oversizedCount` PDFs to four times the limit. */
+  async function createLibraryWithOversizedPdfs(oversizedCount) {
+    const library = await createReportLibrary();
+    const {pdfGenerator} = library.services;
+    const {generatePdf} = pdfGenerator;
+    pdfGenerator.generatePdf = async request => {
+      const filePath = await generatePdf(request);
+      if (library.pdfRequests.length <= oversizedCount) {
+        fs.truncateSync(filePath, MAX_PDF_BYTES * 4);
+      }
+      return filePath;
+    };
+    return library;
+  }
+
+  test('is printed again with smaller photos', async () => {
+    const library = await createLibraryWithOversizedPdfs(1);
+    const resizeImage = jest.spyOn(
+      library.services.imageProcessor,
+      'resizeImage',
+    );
+
+    await library.send();
+
+    const [firstEdge, secondEdge] = resizeImage.mock.calls.map(
+      ([{maxEdge}]) => maxEdge,
+    );
+    expect(secondEdge).toBeLessThan(firstEdge / 2);
+    expect(fs.statSync(library.getLastShare().path).size).toBeLessThan(
+      MAX_PDF_BYTES,
+    );
+  });
+
+  test('is refused when smaller photos do not help', async () => {
+    const library = await createLibraryWithOversizedPdfs(Infinity);
+
+    await expect(library.send()).rejects.toThrow('the limit is 18000000');
+    expect(library.listFiles('.pdf')).toEqual([]);
+  });
 });
 
 describe('printPdf', () => {

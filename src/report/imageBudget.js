@@ -1,13 +1,21 @@
 import {countPhotos, listPrintedPhotos} from './content';
 
+/** Mail services accept this, even after encoding adds a third. */
+export const MAX_PDF_BYTES = 18e6;
+
 /** The first tier whose `maxPhotoCount` covers the report applies. */
 const SIZE_TIERS = [
   {maxPhotoCount: 12, maxPdfBytes: 3e6, maxEdge: 1280, quality: 78},
   {maxPhotoCount: 40, maxPdfBytes: 10e6, maxEdge: 1280, quality: 72},
   {maxPhotoCount: 80, maxPdfBytes: 10e6, maxEdge: 960, quality: 68},
-  {maxPhotoCount: 160, maxPdfBytes: 18e6, maxEdge: 900, quality: 62},
-  {maxPhotoCount: 320, maxPdfBytes: 18e6, maxEdge: 720, quality: 56},
-  {maxPhotoCount: Infinity, maxPdfBytes: 18e6, maxEdge: 520, quality: 50},
+  {maxPhotoCount: 160, maxPdfBytes: MAX_PDF_BYTES, maxEdge: 900, quality: 62},
+  {maxPhotoCount: 320, maxPdfBytes: MAX_PDF_BYTES, maxEdge: 720, quality: 56},
+  {
+    maxPhotoCount: Infinity,
+    maxPdfBytes: MAX_PDF_BYTES,
+    maxEdge: 520,
+    quality: 50,
+  },
 ];
 const QUALITY_FACTORS = [1, 0.8, 0.6, 0.4, 0.25];
 const EDGE_FACTORS = [0.75, 0.5, 0.25];
@@ -31,16 +39,19 @@ export function estimateTextBytes(content) {
 }
 
 /**
+ * @param {number} [edgeScale] Scales the long edge of every photo.
  * @returns {{imageBytes: number, encodings: object[], printCounts: Map<string, number>}}
  *   The bytes that all images may take; the `resizeImage` options to try for
  *   each photo, best first; and how often each URI is printed, since a PDF
  *   generator may embed it every time.
  */
-export function getImageBudget(content) {
+export function getImageBudget(content, edgeScale = 1) {
   const photoCount = countPhotos(content);
-  const {maxPdfBytes, maxEdge, quality} = SIZE_TIERS.find(
-    tier => photoCount <= tier.maxPhotoCount,
+  const tier = SIZE_TIERS.find(
+    ({maxPhotoCount}) => photoCount <= maxPhotoCount,
   );
+  const {maxPdfBytes, quality} = tier;
+  const maxEdge = Math.ceil(tier.maxEdge * edgeScale);
   const encodings = QUALITY_FACTORS.map(factor => ({
     maxEdge,
     quality: Math.round(quality * factor),

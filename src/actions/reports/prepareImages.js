@@ -4,8 +4,14 @@ import {getImageBudget, LOGO_ENCODING} from '../../report/imageBudget';
 import {assertNotCancelled} from '../../utils/cancellation';
 import {UserError} from '../../utils/UserError';
 
-async function copyImages(content, {imageCache, signal, onProgress}) {
-  const {imageBytes, encodings, printCounts} = getImageBudget(content);
+async function copyImages(
+  content,
+  {imageCache, edgeScale, signal, onProgress},
+) {
+  const {imageBytes, encodings, printCounts} = getImageBudget(
+    content,
+    edgeScale,
+  );
   const copies = new Map();
   let remainingBytes = imageBytes;
   let remainingPrintCount = [...printCounts.values()].reduce(
@@ -37,7 +43,7 @@ async function copyImages(content, {imageCache, signal, onProgress}) {
 /**
  * Makes the copies that a report embeds, within its size limit.
  * @param source The result of `selectReportSource`.
- * @param options `imageCache`, and optionally `signal` and `onProgress({doneCount, totalCount})`.
+ * @param options `imageCache`, and optionally `edgeScale`, `signal` and `onProgress({doneCount, totalCount})`.
  * @returns {Promise<{content, copies: Map, unreadableUris: string[]}>} `content` omits unreadable images.
  */
 export const prepareImages =

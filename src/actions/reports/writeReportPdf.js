@@ -1,9 +1,15 @@
+import {t} from '../../languages/i18n';
 import {PAPER_SIZES} from '../../report/geometry';
+import {MAX_PDF_BYTES} from '../../report/imageBudget';
 import {renderReport} from '../../report/renderReport';
+import {UserError} from '../../utils/UserError';
 import {createImageCache} from './createImageCache';
 import {prepareImages} from './prepareImages';
 import {printPdf} from './printPdf';
 import {selectReportNumber, selectReportSource} from './reportSelectors';
+
+const MAX_PRINT_COUNT = 3;
+const REPRINT_TARGET_BYTES = MAX_PDF_BYTES * 0.8;
 
 /** On an iPhone the generator cannot load `file://` images. */
 async function readDataUris(fileSystem, copies) {
@@ -18,6 +24,55 @@ async function readDataUris(fileSystem, copies) {
   return images;
 }
 
+const printReport =
+  (source, options) =>
+  async (dispatch, _getState, {services}) => {
+    const {paper, layout, reportNumber, signal} = options;
+    const {content, copies, unreadableUris} = await dispatch(
+      prepareImages(source, options),
+    );
+    const images = await readDataUris(services.fileSystem, copies);
+    const {html, pageCount} = renderReport(content, {
+      paper,
+      layout,
+      reportNumber,
+      images,
+    });
+    const path = await printPdf(
+      services,
+      {html, ...PAPER_SIZES[paper]},
+      signal,
+    );
+    return {path, pageCount, unreadableUris};
+  };
+
+/** The image budget assumes that JPEGs are embedded unchanged. Where a generator re-encodes them, fewer pixels are needed. */
+const printWithinLimit =
+  (source, options) =>
+  async (dispatch, _getState, {services: {fileSystem}}) => {
+    let edgeScale = 1;
+    let byteCount;
+    for (
+      let attemptIndex = 0;
+      attemptIndex < MAX_PRINT_COUNT;
+      attemptIndex += 1
+    ) {
+      const pdf = await dispatch(printReport(source, {...options, edgeScale}));
+      byteCount = await fileSystem.getFileSize(pdf.path);
+      if (byteCount <= MAX_PDF_BYTES) {
+        return pdf;
+      }
+      await fileSystem.remove(pdf.path);
+      edgeScale *= Math.sqrt(REPRINT_TARGET_BYTES / byteCount);
+    }
+    throw new UserError(
+      `The PDF has ${byteCount} bytes; the limit is ${MAX_PDF_BYTES}`,
+      {
+        userMessage: t('reportPreview.tooLarge'),
+      },
+    );
+  };
+
 /**
  * Writes a job's report as a PDF in the cache, without sending or recording it.
  * @param [options.imageCache] Copies to reuse; by default they are made and removed.
@@ -26,32 +81,21 @@ async function readDataUris(fileSystem, copies) {
  * @returns {Promise<{path: string, pageCount: number, unreadableUris: string[]}>}
  */
 export const writeReportPdf =
-  ({jobId, paper, layout, imageCache, signal, onProgress}) =>
+  ({imageCache, ...options}) =>
   async (dispatch, getState, {services, files}) => {
-    const state = getState();
-    const reportNumber = selectReportNumber(state, {jobId, paper, layout});
+    const source = selectReportSource(getState(), options.jobId);
+    const reportNumber = selectReportNumber(getState(), options);
     const cache = imageCache ?? createImageCache({services, files});
     try {
-      const {content, copies, unreadableUris} = await dispatch(
-        prepareImages(selectReportSource(state, jobId), {
-          imageCache: cache,
-          signal,
-          onProgress,
-        }),
+      return await files.retainFilesDuring(() =>
+        dispatch(
+          printWithinLimit(source, {
+            ...options,
+            reportNumber,
+            imageCache: cache,
+          }),
+        ),
       );
-      const images = await readDataUris(services.fileSystem, copies);
-      const {html, pageCount} = renderReport(content, {
-        paper,
-        layout,
-        reportNumber,
-        images,
-      });
-      const path = await printPdf(
-        services,
-        {html, ...PAPER_SIZES[paper]},
-        signal,
-      );
-      return {path, pageCount, unreadableUris};
     } finally {
       if (!imageCache) {
         await cache.dispose();

@@ -91,6 +91,8 @@ export const reportPreview = {
     action: 'Add a room',
   },
   failedTitle: 'The report couldn’t be made',
+  tooLarge:
+    'This report is too large to e-mail. Remove some photos and try again.',
   pdfFailed: 'The PDF couldn’t be created. Nothing was sent. Please try again.',
   sent: {
     mail: 'Report sent',

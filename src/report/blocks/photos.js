@@ -14,8 +14,8 @@ const MAX_FRAME_RATIO = 1.8;
 /** A large photo narrower than this fraction of the page sits on a mat. */
 const MIN_UNMATTED_FRACTION = 0.7;
 const LABEL_INSET = 8;
-/** A mat at least this wide holds the BEFORE or AFTER label, which otherwise sits on the photo. */
-const LABEL_CLEARANCE = 80;
+/** A mat at least this large holds the BEFORE or AFTER label, which otherwise sits on the photo. */
+const LABEL_CLEARANCE = {width: 80, height: 36};
 
 function formatCaption(photo, visitDate) {
   if (!photo) {
@@ -52,7 +52,7 @@ function renderSlotLabel(slot, {size, frame}) {
   const getInset = dimension => {
     const matLength = Math.max(0, frame[dimension] - size[dimension]) / 2;
     return formatPoints(
-      LABEL_INSET + (matLength < LABEL_CLEARANCE ? matLength : 0),
+      LABEL_INSET + (matLength < LABEL_CLEARANCE[dimension] ? matLength : 0),
     );
   };
   return markup`<span class="pill ${slot}" style="left:${getInset('width')};top:${getInset('height')}">${t(`report.slot.${slot}`)}</span>`;
