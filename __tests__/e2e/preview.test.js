@@ -38,3 +38,18 @@ test('the harness records a console warning as a problem', async () => {
     expect.stringContaining('Sample warning'),
   ]);
 });
+
+test('textScale enlarges text up to its maxFontSizeMultiplier', async () => {
+  const {page, navigate} = await launchApp({
+    seed: seedEmptyLibrary,
+    textScale: 2,
+  });
+  const getFontSize = locator =>
+    locator.evaluate(element => window.getComputedStyle(element).fontSize);
+
+  await navigate('BusinessProfile');
+
+  const title = page.getByRole('heading', {name: 'Business profile'});
+  expect(await getFontSize(title)).toBe('27px');
+  expect(await getFontSize(page.getByRole('textbox').first())).toBe('32px');
+});

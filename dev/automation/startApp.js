@@ -46,11 +46,13 @@ export async function startApp({
   bundleDirectory,
   seed,
   viewport = DEVICES[DEFAULT_DEVICE_NAME].viewport,
+  textScale = 1,
   allowedProblems = [],
   ...pageOptions
 }) {
   const dataDirectory = createTemporaryDirectory();
   const services = createFakeServices({dataDirectory});
+  services.device.setTextScale(textScale);
   const server = await startPreviewServer({
     dataDirectory,
     bundleDirectory,

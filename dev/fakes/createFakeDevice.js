@@ -1,5 +1,6 @@
 export function createFakeDevice() {
   let locale = 'en-US';
+  let textScale = 1;
   let isKeptAwake = false;
   let isSplashScreenVisible = true;
 
@@ -13,6 +14,10 @@ export function createFakeDevice() {
     },
     setLocale(languageTag) {
       locale = languageTag;
+    },
+    getTextScale: () => textScale,
+    setTextScale(multiplier) {
+      textScale = multiplier;
     },
     isKeptAwake: () => isKeptAwake,
     isSplashScreenVisible: () => isSplashScreenVisible,

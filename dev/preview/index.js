@@ -2,6 +2,7 @@ import {createNavigationContainerRef} from '@react-navigation/native';
 import {createRoot} from 'react-dom/client';
 import {App} from '../../App';
 import {applySafeAreaInsets} from './applySafeAreaInsets';
+import {applyTextScale} from './applyTextScale';
 import {loadFonts} from './fonts';
 import {callRemote, waitForStorageIdle} from './remote';
 import {createPreviewServices} from './services/createPreviewServices';
@@ -10,6 +11,7 @@ async function startApp() {
   const configuration = await callRemote('preview', 'getConfiguration');
   await loadFonts(configuration.fontFileNames);
   applySafeAreaInsets();
+  applyTextScale(configuration.textScale);
   const services = createPreviewServices(configuration);
   const navigationRef = createNavigationContainerRef();
 

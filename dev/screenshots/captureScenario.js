@@ -19,13 +19,12 @@ async function waitForLayout(page) {
  */
 export async function captureScenario(
   {name, run, ...launchOptions},
-  {browser, bundleDirectory, outputDirectory, deviceNames, shouldAudit},
+  {outputDirectory, deviceNames, shouldAudit, ...sharedLaunchOptions},
 ) {
   const initialDeviceName =
     deviceNames.length === 1 ? deviceNames[0] : DEFAULT_DEVICE_NAME;
   const app = await startApp({
-    browser,
-    bundleDirectory,
+    ...sharedLaunchOptions,
     viewport: DEVICES[initialDeviceName].viewport,
     deviceScaleFactor: 2,
     ...launchOptions,

@@ -9,7 +9,7 @@ import {captureScenario} from './captureScenario';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const CONCURRENCY = 2;
-const USAGE = `Usage: npm run capture-screenshots -- --output DIRECTORY [--only PATTERN] [--device NAME]... [--axe]
+const USAGE = `Usage: npm run capture-screenshots -- --output DIRECTORY [--only PATTERN] [--device NAME]... [--text-scale NUMBER] [--axe]
 Devices: ${Object.keys(DEVICES).join(', ')}`;
 
 function parseOptions() {
@@ -18,16 +18,20 @@ function parseOptions() {
       output: {type: 'string'},
       only: {type: 'string', default: ''},
       device: {type: 'string', multiple: true, default: Object.keys(DEVICES)},
+      'text-scale': {type: 'string', default: '1'},
       axe: {type: 'boolean', default: false},
     },
   });
-  if (!values.output || !values.device.every(name => name in DEVICES)) {
+  const textScale = Number(values['text-scale']);
+  const hasKnownDevices = values.device.every(name => name in DEVICES);
+  if (!(values.output && hasKnownDevices && textScale > 0)) {
     throw new Error(USAGE);
   }
   return {
     outputDirectory: path.resolve(values.output),
     namePattern: new RegExp(values.only),
     deviceNames: values.device,
+    textScale,
     shouldAudit: values.axe,
   };
 }
@@ -61,8 +65,8 @@ async function captureQueuedScenarios(queue, options) {
 }
 
 async function main() {
-  const options = parseOptions();
-  const queue = loadScenarios(options.namePattern);
+  const {namePattern, ...options} = parseOptions();
+  const queue = loadScenarios(namePattern);
   const browser = await launchChromium();
   const bundleDirectory = createTemporaryDirectory();
   try {

@@ -79,6 +79,13 @@ export const PANEL_CONTROLS = [
   },
   {
     group: 'System',
+    label: 'Text size',
+    options: {'100%': 1, '130%': 1.3, '150%': 1.5, '200%': 2, '310%': 3.1},
+    apply: ({device}, textScale) => device.setTextScale(textScale),
+    restartsApp: true,
+  },
+  {
+    group: 'System',
     label: 'Disk full',
     apply: ({faults}, isOn) => faults.setDiskFull(isOn),
   },

@@ -70,6 +70,7 @@ async function sendSampleImage({response, route}) {
 function getConfiguration({device, fileSystem}) {
   return {
     locale: device.getLocale(),
+    textScale: device.getTextScale(),
     libraryDirectory: fileSystem.libraryDirectory,
     cacheDirectory: fileSystem.cacheDirectory,
     fontFileNames: fs
