@@ -3,15 +3,17 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../theme';
 import {AppText} from './AppText';
 import {Illustration} from './Illustration';
+import {useLayout} from './useLayout';
 
 /**
  * Explains an empty or failed screen. Place it in a scrolling container.
  * @param props.children Actions, when the screen's `ActionPanel` has none.
  */
 export function EmptyState({icon, tone, title, message, children}) {
+  const {isShort} = useLayout();
   return (
     <View style={styles.container}>
-      <Illustration icon={icon} tone={tone} />
+      {!isShort && <Illustration icon={icon} tone={tone} />}
       <AppText
         role="heading"
         variant="title"
