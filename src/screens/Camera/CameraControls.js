@@ -31,7 +31,7 @@ export function CameraControls({
   const {openMenu} = useSheets();
   const getDisplayUri = useDisplayUri();
   const insets = useSafeAreaInsets();
-  const {isLandscape} = useLayout();
+  const {isLandscape, isShort} = useLayout();
   const {currentTarget, lastTarget, isRetaking, isEnding} = session;
 
   /** After a room's last shot the camera has moved on, but the cleaner may still stand in that room. */
@@ -56,7 +56,7 @@ export function CameraControls({
   }
 
   const lastPhoto = lastTarget && getPhoto(job, lastTarget);
-  const groupStyle = [styles.group, !isLandscape && styles.row];
+  const groupStyle = [styles.group, (!isLandscape || isShort) && styles.row];
   return (
     <View
       style={[
@@ -122,6 +122,11 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  sidePanel: {height: '100%', maxHeight: 520, paddingHorizontal: spacing.xl},
-  group: {flex: 1, alignItems: 'center', justifyContent: 'space-evenly'},
+  sidePanel: {height: '100%', maxHeight: 520, width: 136},
+  group: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+  },
 });
