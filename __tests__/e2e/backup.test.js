@@ -1,3 +1,4 @@
+import {pressButton} from '../../dev/automation/controls';
 import {seedLargeLibrary} from '../../dev/sampleData/seedLargeLibrary';
 import {seedSampleLibrary} from '../../dev/sampleData/seedSampleLibrary';
 import {importBackupFile} from '../../dev/backup/importBackupFile';
@@ -8,11 +9,7 @@ import {
   REPORT,
   ROOM,
 } from '../backup/support/handWrittenBackup';
-import {
-  confirmImport,
-  pressButton,
-  queueSampleBackup,
-} from './support/backupSteps';
+import {confirmImport, queueSampleBackup} from './support/backupSteps';
 import {launchApp, waitUntil} from './support/launchApp';
 
 const seedTenJobs = services =>

@@ -1,11 +1,11 @@
-import {getSampleLogoPath} from '../../dev/sampleData/sampleImages';
-import {seedEmptyLibrary} from '../../dev/sampleData/seedEmptyLibrary';
 import {
   fillField,
   pressButton,
-  readCameraJob,
   waitForHeading,
-} from './support/homeScreens';
+} from '../../dev/automation/controls';
+import {getSampleLogoPath} from '../../dev/sampleData/sampleImages';
+import {seedEmptyLibrary} from '../../dev/sampleData/seedEmptyLibrary';
+import {readCameraJob} from './support/homeScreens';
 import {launchApp} from './support/launchApp';
 
 test('the welcome sheet leads through the business profile back to Home', async () => {

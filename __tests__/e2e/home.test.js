@@ -1,11 +1,7 @@
+import {pressButton, waitForHeading} from '../../dev/automation/controls';
 import {seedLargeLibrary} from '../../dev/sampleData/seedLargeLibrary';
 import {seedSampleLibrary} from '../../dev/sampleData/seedSampleLibrary';
-import {
-  getJobCard,
-  pressButton,
-  readCameraJob,
-  waitForHeading,
-} from './support/homeScreens';
+import {getJobCard, readCameraJob} from './support/homeScreens';
 import {launchApp, waitUntil} from './support/launchApp';
 
 /** One is 14 hours ahead of UTC and the other 11 hours behind. */

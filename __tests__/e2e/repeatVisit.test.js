@@ -1,6 +1,7 @@
+import {pressButton} from '../../dev/automation/controls';
 import {seedSampleLibrary} from '../../dev/sampleData/seedSampleLibrary';
 import {listOriginalPhotoUris} from '../../src/domain/photos';
-import {getJobCard, pressButton, readCameraJob} from './support/homeScreens';
+import {getJobCard, readCameraJob} from './support/homeScreens';
 import {launchApp} from './support/launchApp';
 
 const MAX_TAP_COUNT = 17;

@@ -1,6 +1,6 @@
+import {getButton} from '../../dev/automation/controls';
 import {seedReportHistory} from '../../dev/sampleData/seedSentReports';
 import {launchApp} from './support/launchApp';
-import {getButton} from './support/reportSteps';
 
 test('a report is found by search, opened and deleted', async () => {
   const {page, readState} = await launchApp({seed: seedReportHistory});

@@ -1,10 +1,11 @@
 import fs from 'node:fs';
 
+import {getButton} from '../../dev/automation/controls';
 import {seedSampleLibrary} from '../../dev/sampleData/seedSampleLibrary';
 import {addPhotoPair} from '../../src/domain/photoPairs';
 import {removePhoto} from '../../src/domain/photos';
 import {launchApp, waitUntil} from './support/launchApp';
-import {getButton, openPreview, waitForPreview} from './support/reportSteps';
+import {openPreview, waitForPreview} from './support/reportSteps';
 
 /** Returns a seed that applies `transformJob` to the sample job that is ready. */
 const seedEditedJob = transformJob => async services => {

@@ -85,7 +85,7 @@ test('Restore purchases in Settings sets lastRestoreAt', async () => {
     await launchGatedApp();
   await navigate('Settings');
 
-  await pressButton('Restore purchases');
+  await pressButton(/^Restore purchases/);
 
   await waitForText('Nothing to restore');
   expect(await readEntitlement()).toEqual({

@@ -1,4 +1,4 @@
-import {pressButton, waitForHeading} from '../support/homeScreens';
+import {pressButton, waitForHeading} from '../../../dev/automation/controls';
 import {launchApp} from '../support/launchApp';
 
 test('a fresh install shows "No jobs yet" and no sign-in prompt', async () => {

@@ -1,13 +1,14 @@
+import {pressButton, waitForHeading} from '../../../dev/automation/controls';
 import {seedSampleLibrary} from '../../../dev/sampleData/seedSampleLibrary';
-import {getJobCard, pressButton, waitForHeading} from '../support/homeScreens';
+import {getJobCard} from '../support/homeScreens';
 import {launchApp} from '../support/launchApp';
 
 test('New job opens the camera on the first Before slot and lists a draft', async () => {
   const {page} = await launchApp({seed: seedSampleLibrary});
 
   await pressButton(page, 'New job');
-  await pressButton(page, 'Orchard Cottage');
-  await pressButton(page, 'The cottage');
+  await pressButton(page, /Orchard Cottage/);
+  await pressButton(page, /The cottage/);
   await page.getByRole('radio', {name: 'Regular clean'}).click();
   await pressButton(page, 'Start Before photos');
 

@@ -1,8 +1,9 @@
 import path from 'node:path';
 
+import {getButton} from '../../../dev/automation/controls';
 import {seedSampleLibrary} from '../../../dev/sampleData/seedSampleLibrary';
 import {launchApp} from '../support/launchApp';
-import {getButton, openPreview, sendToClient} from '../support/reportSteps';
+import {openPreview, sendToClient} from '../support/reportSteps';
 
 test('a completed send uses a free report, appears in history and marks the job sent', async () => {
   const app = await launchApp({seed: seedSampleLibrary});

@@ -1,7 +1,8 @@
+import {getButton} from '../../../dev/automation/controls';
 import {seedSentReport} from '../../../dev/sampleData/seedSentReports';
 import {launchApp} from '../support/launchApp';
 import {readPdf} from '../support/readPdf';
-import {getButton, openPreview} from '../support/reportSteps';
+import {openPreview} from '../support/reportSteps';
 
 async function seedUsedQuota(services) {
   const library = await seedSentReport(services);

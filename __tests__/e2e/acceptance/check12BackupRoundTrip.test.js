@@ -1,12 +1,13 @@
 import fs from 'node:fs';
 
+import {pressButton} from '../../../dev/automation/controls';
 import {getSamplePhotoPath} from '../../../dev/sampleData/sampleImages';
 import {seedEmptyLibrary} from '../../../dev/sampleData/seedEmptyLibrary';
 import {seedSentReport} from '../../../dev/sampleData/seedSentReports';
 import {openLibrary} from '../../../src/store/openLibrary';
 import {readLibraryContent} from '../../backup/support/archives';
 import {addPhotoSteps} from '../../support/photoLibrary';
-import {confirmImport, pressButton} from '../support/backupSteps';
+import {confirmImport} from '../support/backupSteps';
 import {launchApp} from '../support/launchApp';
 
 /** Has a logo, an annotated photo and a sent PDF, and so one free send used. */
@@ -30,7 +31,7 @@ async function seedNewPhone(services) {
 test('a backup restores every job and file on an emptied app, but not the free sends', async () => {
   const oldPhone = await launchApp({seed: seedUsedPhone});
   await pressButton(oldPhone.page, 'Settings');
-  await pressButton(oldPhone.page, 'Export backup');
+  await pressButton(oldPhone.page, /^Export backup/);
   await oldPhone.page
     .getByRole('dialog', {name: 'Share sheet'})
     .getByRole('button', {name: 'Share'})
@@ -41,7 +42,7 @@ test('a backup restores every job and file on an emptied app, but not the free s
   const {page, services, readState} = await launchApp({seed: seedNewPhone});
   services.documentPicker.setNextPath(path);
   await pressButton(page, 'Settings');
-  await pressButton(page, 'Import backup');
+  await pressButton(page, /^Import backup/);
   await confirmImport(page);
   await page.getByText('Harbour Stays').waitFor();
 

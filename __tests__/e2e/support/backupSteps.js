@@ -1,8 +1,6 @@
+import {pressButton} from '../../../dev/automation/controls';
 import {createSampleBackup} from '../../../dev/backup/createSampleBackup';
 import {writeTestFile} from '../../backup/support/archives';
-
-export const pressButton = (page, name) =>
-  page.getByRole('button', {name}).click();
 
 /** Makes the sample library's backup the next file that the user picks. */
 export async function queueSampleBackup({documentPicker}) {

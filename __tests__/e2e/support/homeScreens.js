@@ -1,12 +1,3 @@
-export const pressButton = (scope, name) =>
-  scope.getByRole('button', {name}).click();
-
-export const fillField = (page, name, text) =>
-  page.getByRole('textbox', {name, exact: true}).fill(text);
-
-export const waitForHeading = (page, name) =>
-  page.getByRole('heading', {name, exact: true}).waitFor();
-
 export const getJobCard = (page, text) =>
   page.getByTestId('job-card').filter({hasText: text, visible: true});
 

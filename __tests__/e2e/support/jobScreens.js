@@ -1,3 +1,8 @@
+import {
+  getButton,
+  getField,
+  pressButton,
+} from '../../../dev/automation/controls';
 import {seedSampleLibrary} from '../../../dev/sampleData/seedSampleLibrary';
 import {launchApp} from './launchApp';
 
@@ -22,29 +27,27 @@ export async function openJobScreen(
   const app = await launchApp({seed, ...options});
   const {page} = app;
   const {job} = app.seeded;
-  const getButton = name =>
-    page.getByRole('button', {name, exact: typeof name === 'string'});
   const getSheet = () => page.getByRole('dialog');
   await app.navigate(routeName, {jobId: job.id, ...getParams?.(job)});
-  await getButton(/^(Back|Close)$/).waitFor();
+  await getButton(page, /^(Back|Close)$/).waitFor();
 
   return {
     ...app,
     job,
-    getButton,
+    getButton: name => getButton(page, name),
     getSheet,
-    getField: name => page.getByRole('textbox', {name, exact: true}),
+    getField: name => getField(page, name),
     readJob: async () => (await app.readState()).jobs[job.id],
     /** Presses the buttons with `names`, one after another. */
     async press(...names) {
       for (const name of names) {
-        await getButton(name).click();
+        await pressButton(page, name);
       }
     },
     /** Types `text` into the first field of the open sheet and submits it. */
     async submitText(text) {
       await getSheet().getByRole('textbox').first().fill(text);
-      await getButton(/^(Add|Save)$/).click();
+      await pressButton(page, /^(Add|Save)$/);
     },
   };
 }

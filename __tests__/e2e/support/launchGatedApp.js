@@ -1,3 +1,4 @@
+import {pressButton} from '../../../dev/automation/controls';
 import {seedSampleLibrary} from '../../../dev/sampleData/seedSampleLibrary';
 import {
   FREE_SEND_LIMIT,
@@ -26,15 +27,14 @@ export async function launchGatedApp(configure) {
     },
   });
   const {page, navigate, seeded, readState} = app;
-  const pressButton = name => page.getByRole('button', {name}).click();
   return {
     ...app,
-    pressButton,
+    pressButton: name => pressButton(page, name),
     waitForText: text => page.getByText(text).last().waitFor(),
     readEntitlement: async () => (await readState()).entitlement,
     async attemptSend() {
       await navigate('ReportPreview', {jobId: seeded.jobs.ready.id});
-      await pressButton('Send to client');
+      await pressButton(page, 'Send to client');
     },
   };
 }

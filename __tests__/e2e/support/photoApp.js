@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 
+import {pressButton} from '../../../dev/automation/controls';
 import {
   buildClient,
   buildProperty,
@@ -85,7 +86,7 @@ export async function launchPhotoApp({
     readImageWidth,
     readPhoto: async () => getPhoto(await readJob(), target),
     createImageFile: size => writeImage(app.services, size),
-    pressButton: name => page.getByRole('button', {name, exact: true}).click(),
+    pressButton: name => pressButton(page, name),
     readRouteNames: () =>
       page.evaluate(() =>
         window.preview.navigationRef

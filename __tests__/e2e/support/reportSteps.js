@@ -1,5 +1,4 @@
-export const getButton = (scope, name) =>
-  scope.getByRole('button', {name, exact: true});
+import {getButton} from '../../../dev/automation/controls';
 
 /** Resolves when the preview shows `text`, which by default is on every cover. */
 export function waitForPreview(page, text = 'Prepared for') {

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
+import {pressButton} from '../../automation/controls';
 import {createSampleBackup} from '../../backup/createSampleBackup';
 import {seedEmptyLibrary} from '../../sampleData/seedEmptyLibrary';
 import {seedLargeLibrary} from '../../sampleData/seedLargeLibrary';
@@ -12,8 +13,6 @@ const FLAGS_OFFSET = 8;
 
 const seedTwelveJobs = services =>
   seedLargeLibrary(services, {jobCount: 12, clientCount: 5});
-const press = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
 
 async function startExport({page, navigate}, expectedText) {
   await navigate('Backup', {operation: 'export'});
@@ -161,7 +160,7 @@ export const scenarios = [
         'fileSystem.appendBase64',
         2 * FILE_DELAY_MS,
       );
-      await press(app.page, 'Replace all data');
+      await pressButton(app.page, 'Replace all data');
       await app.page.getByText(/^[1-9]\d%$/).waitFor();
     },
   },
@@ -170,7 +169,7 @@ export const scenarios = [
     seed: seedEmptyLibrary,
     async run(app) {
       await startImport(app, 'Replace all data?');
-      await press(app.page, 'Replace all data');
+      await pressButton(app.page, 'Replace all data');
       await app.page.getByText('Backup imported').waitFor();
     },
   },
@@ -194,7 +193,7 @@ export const scenarios = [
     seed: ({faults}) => faults.setReadError(true),
     async run({page, services}) {
       await queueBackup(services);
-      await press(page, 'Import backup');
+      await pressButton(page, 'Import backup');
       await page.getByText('Replace all data?').waitFor();
     },
   },

@@ -1,8 +1,8 @@
+import {pressButton} from '../../automation/controls';
 import {seedEmptyLibrary} from '../../sampleData/seedEmptyLibrary';
 import {seedLongTextLibrary} from '../../sampleData/seedLongTextLibrary';
 import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
 
-const pressButton = (page, name) => page.getByRole('button', {name}).click();
 const openNewJob = ({navigate}) => navigate('NewJob');
 
 export const scenarios = [
@@ -47,8 +47,8 @@ export const scenarios = [
     seed: seedSampleLibrary,
     async run({page, navigate}) {
       await navigate('NewJob');
-      await pressButton(page, 'Sample Lettings');
-      await pressButton(page, 'Mill Court');
+      await pressButton(page, /Sample Lettings/);
+      await pressButton(page, /Mill Court/);
       await pressButton(page, 'Back');
     },
   },

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import {pressButton} from '../../automation/controls';
 import {
   addLabel,
   drawOnPhoto,
@@ -34,9 +35,6 @@ function getPhotoParams({seeded}, pairIndex = HALLWAY_INDEX) {
   };
 }
 
-const pressButton = ({page}, name) =>
-  page.getByRole('button', {name, exact: true}).click();
-
 async function drawSampleMarks(app) {
   const {page} = app;
   await drawOnPhoto(page, [0.68, 0.62], [0.5, 0.74]);
@@ -50,9 +48,9 @@ async function drawSampleMarks(app) {
 
 async function viewAnnotatedPhoto(app) {
   await app.navigate('PhotoViewer', getPhotoParams(app));
-  await pressButton(app, 'Annotate');
+  await pressButton(app.page, 'Annotate');
   await drawSampleMarks(app);
-  await pressButton(app, 'Save');
+  await pressButton(app.page, 'Save');
   await app.page.getByRole('radio', {name: 'Original'}).waitFor();
 }
 
@@ -63,7 +61,7 @@ const cameraScenarios = [
     async run(app) {
       await openBeforeCamera(app);
       await takePhotos(app.page, 2);
-      await pressButton(app, 'Retake');
+      await pressButton(app.page, 'Retake');
       await app.page.getByRole('switch', {name: 'Torch'}).click();
     },
   },
@@ -72,7 +70,7 @@ const cameraScenarios = [
     async run(app) {
       await openBeforeCamera(app);
       await takePhotos(app.page, 1);
-      await pressButton(app, 'Add pair');
+      await pressButton(app.page, 'Add pair');
     },
   },
   {
@@ -111,7 +109,7 @@ const cameraScenarios = [
     configure: services => services.photoPicker.setAccessDenied(true),
     async run(app) {
       await openBeforeCamera(app);
-      await pressButton(app, 'Library');
+      await pressButton(app.page, 'Library');
     },
   },
 ].map(({configure, ...scenario}) => ({
@@ -159,8 +157,8 @@ const photoScenarios = [
         SLOW_RESIZE_MS,
       );
       await app.navigate('RoomDetail', {jobId, roomId: rooms[0].id});
-      await pressButton(app, 'More actions');
-      await pressButton(app, 'Add Before photos from library');
+      await pressButton(app.page, 'More actions');
+      await pressButton(app.page, 'Add Before photos from library');
       await app.page.getByText('Photo 2 of 6').waitFor();
     },
   },
@@ -169,7 +167,7 @@ const photoScenarios = [
     name: 'photo-viewer-replace-annotated',
     async run(app) {
       await viewAnnotatedPhoto(app);
-      await pressButton(app, 'Replace');
+      await pressButton(app.page, 'Replace');
     },
   },
   {

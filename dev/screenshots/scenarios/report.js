@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import {pressButton} from '../../automation/controls';
 import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
 import {
   seedReportHistory,
@@ -6,9 +7,6 @@ import {
 } from '../../sampleData/seedSentReports';
 
 const SLOW_OPERATION_MS = 20000;
-
-const pressButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
 
 /** Returns a seed that stores `getChanges(library)` over the sample library. */
 const seedWith = getChanges => async services => {
