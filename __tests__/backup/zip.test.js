@@ -47,8 +47,8 @@ async function readArchive(file) {
   const contents = {};
   for (const entry of await readZipDirectory(file)) {
     contents[entry.name] = '';
-    await readZipEntry(file, entry, ({binary}) => {
-      contents[entry.name] += binary;
+    await readZipEntry(file, entry, base64 => {
+      contents[entry.name] += atob(base64);
     });
   }
   return contents;

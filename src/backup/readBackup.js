@@ -13,6 +13,7 @@ import {MAX_DATA_BYTES, MAX_FILE_BYTES} from './limits';
 import {parseBackupData} from './parseBackupData';
 import {removeMissingFiles} from './removeMissingFiles';
 import {createStoredNames} from './storedNames';
+import {getDecodedLength} from './zip/fileChunks';
 import {readZipDirectory} from './zip/readZipDirectory';
 import {assertEntryReadable, readZipEntry} from './zip/readZipEntry';
 
@@ -36,8 +37,8 @@ function decodeUtf8(binary) {
 async function readJson(file, entry, onProgress) {
   assertEntrySize(entry, MAX_DATA_BYTES);
   let binary = '';
-  await readZipEntry(file, entry, chunk => {
-    binary += chunk.binary;
+  await readZipEntry(file, entry, base64 => {
+    binary += atob(base64);
     onProgress(binary.length / entry.size);
   });
   try {
@@ -124,11 +125,11 @@ export async function extractFiles({file, extractions}, directory, onProgress) {
     if (path && entry.size === 0) {
       await file.fileSystem.writeBase64(path, '');
     }
-    await readZipEntry(file, entry, async ({base64, binary}) => {
+    await readZipEntry(file, entry, async base64 => {
       if (path) {
         await file.fileSystem.appendBase64(path, base64);
       }
-      readSize += binary.length;
+      readSize += getDecodedLength(base64);
       onProgress(readSize / totalSize);
     });
   }

@@ -7,7 +7,7 @@ import {seedEmptyLibrary} from '../../sampleData/seedEmptyLibrary';
 import {seedLargeLibrary} from '../../sampleData/seedLargeLibrary';
 import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
 
-const FILE_DELAY_MS = 150;
+const FILE_DELAY_MS = 120;
 const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
 const FLAGS_OFFSET = 8;
 

@@ -9,8 +9,9 @@ import {
   encodeEndRecords,
   encodeLocalHeader,
 } from './encodeHeaders';
-import {CHUNK_SIZE, readChunks} from './fileChunks';
+import {CHUNK_SIZE, getDecodedLength, readChunks} from './fileChunks';
 import {METHOD_DEFLATED, METHOD_STORED} from './structures';
+import {updateCrc} from './updateCrc';
 
 const CENTRAL_HEADERS_PER_WRITE = 1000;
 
@@ -84,9 +85,8 @@ export function createZipWriter(fileSystem, path, modifiedAt) {
     let crc = 0;
     let readSize = 0;
     await readChunks(source, range, base64 => {
-      const binary = atob(base64);
-      crc = CRC32.bstr(binary, crc);
-      readSize += binary.length;
+      crc = updateCrc(crc, base64);
+      readSize += getDecodedLength(base64);
       onProgress(readSize / size);
     });
     await startEntry({

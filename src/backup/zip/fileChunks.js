@@ -2,10 +2,10 @@ import {Buffer} from 'buffer/';
 
 import {BackupError} from '../BackupError';
 
-/** Small enough that the checksum of one chunk does not delay a touch noticeably. */
-export const CHUNK_SIZE = 256 * 1024;
+/** Small enough that a chunk delays no touch and its base64 is collected as short-lived garbage. */
+export const CHUNK_SIZE = 90 * 1024;
 
-function getDecodedLength(base64) {
+export function getDecodedLength(base64) {
   const paddingLength = base64.slice(-2).split('=').length - 1;
   return (base64.length / 4) * 3 - paddingLength;
 }

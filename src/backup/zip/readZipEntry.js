@@ -1,14 +1,13 @@
-import CRC32 from 'crc-32';
-
 import {BackupError} from '../BackupError';
 import {createInflater} from './compression';
-import {readBytes, readChunks} from './fileChunks';
+import {getDecodedLength, readBytes, readChunks} from './fileChunks';
 import {
   FLAG_ENCRYPTED,
   LOCAL_HEADER,
   METHOD_DEFLATED,
   METHOD_STORED,
 } from './structures';
+import {updateCrc} from './updateCrc';
 
 const formatCrc = crc => `0x${crc.toString(16).padStart(8, '0')}`;
 
@@ -47,8 +46,7 @@ async function readDataOffset(file, {name, headerOffset}) {
 /**
  * Passes the content of `entry` to `onChunk` in order, then verifies its size
  * and checksum. Discard the chunks when it rejects.
- * @param {(chunk: {base64: string, binary: string}) => ?Promise<void>} onChunk
- *   `binary` has one character for each byte.
+ * @param {(base64: string) => ?Promise<void>} onChunk
  */
 export async function readZipEntry(file, entry, onChunk) {
   assertEntryReadable(entry);
@@ -60,10 +58,9 @@ export async function readZipEntry(file, entry, onChunk) {
   let size = 0;
 
   async function emitChunk(base64) {
-    const binary = atob(base64);
-    crc = CRC32.bstr(binary, crc) >>> 0;
-    size += binary.length;
-    await onChunk({base64, binary});
+    crc = updateCrc(crc, base64);
+    size += getDecodedLength(base64);
+    await onChunk(base64);
   }
 
   if (entry.method === METHOD_DEFLATED && entry.compressedSize > 0) {
