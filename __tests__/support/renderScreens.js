@@ -17,6 +17,10 @@ import {createTestServices} from './createTestLibrary';
 const Stack = createStackNavigator();
 const SCREEN_OPTIONS = {headerShown: false, animation: 'none'};
 
+// The stack starts a transition in an animation frame, after the `act` that navigated.
+global.requestAnimationFrame = callback =>
+  setTimeout(() => act(() => void callback(Date.now())));
+
 /** Stands in for a screen that a test only navigates to. */
 export const BlankScreen = () => null;
 
