@@ -1,6 +1,6 @@
 import './src/languages/i18n';
 
-import {StatusBar, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
@@ -26,18 +26,21 @@ export function App({services, navigationRef}) {
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />
       <SafeAreaProvider>
-        <ServicesContext value={services}>
-          <LibraryProvider>
-            <LibraryLifecycle />
-            <PurchaseLifecycle {...purchaseUpdates} />
-            <ErrorBoundary>
-              <SheetProvider>
-                <AppNavigator ref={navigationRef} />
-                <StorageBanner />
-              </SheetProvider>
-            </ErrorBoundary>
-          </LibraryProvider>
-        </ServicesContext>
+        {/* One for the app: a view that mounts while the keyboard is open gets no keyboard event. */}
+        <KeyboardAvoidingView behavior="padding" style={styles.root}>
+          <ServicesContext value={services}>
+            <LibraryProvider>
+              <LibraryLifecycle />
+              <PurchaseLifecycle {...purchaseUpdates} />
+              <ErrorBoundary>
+                <SheetProvider>
+                  <AppNavigator ref={navigationRef} />
+                  <StorageBanner />
+                </SheetProvider>
+              </ErrorBoundary>
+            </LibraryProvider>
+          </ServicesContext>
+        </KeyboardAvoidingView>
         <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>

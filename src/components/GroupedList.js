@@ -66,6 +66,7 @@ export function GroupedList({
       getItemType={row => (row.title ? 'header' : 'items')}
       // Anchoring would hide an item that is added at the top.
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,

@@ -1,21 +1,19 @@
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {colors} from '../theme';
 
 /**
- * The frame of a screen: clear of the status bar, the side insets and the
- * keyboard. `ActionPanel`, or else the scrolling content, clears the bottom inset.
+ * The frame of a screen: clear of the status bar and the side insets.
+ * `ActionPanel`, or else the scrolling content, clears the bottom inset.
  */
 export function Screen({background = 'background', children}) {
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <SafeAreaView
+      edges={['top', 'left', 'right']}
       style={[styles.fill, {backgroundColor: colors[background]}]}>
-      <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
-        {children}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      {children}
+    </SafeAreaView>
   );
 }
 

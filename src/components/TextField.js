@@ -58,6 +58,8 @@ export function TextField({
       )}
       <TextInput
         aria-label={label}
+        // iOS has no live regions, so the error is also read with the field.
+        accessibilityHint={errorMessage || undefined}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={sizes.maxFontScale}
         placeholderTextColor={colors.textMuted}

@@ -1,23 +1,26 @@
 import {useEffect, useState} from 'react';
-import {Keyboard, Platform} from 'react-native';
+import {Keyboard} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-const KEYBOARD_EVENT_PREFIX =
-  Platform.OS === 'ios' ? 'keyboardWill' : 'keyboardDid';
+/** Android sends only the `Did` events. */
+const VISIBILITY_BY_EVENT = {
+  keyboardWillShow: true,
+  keyboardDidShow: true,
+  keyboardWillHide: false,
+  keyboardDidHide: false,
+};
 
 /** Returns the height of the home indicator or navigation bar, or 0 while the keyboard covers it. */
 export function useBottomInset() {
   const insets = useSafeAreaInsets();
-  const [isKeyboardVisible, setIsKeyboardVisible] = useState(false);
+  const [isKeyboardVisible, setIsKeyboardVisible] = useState(() =>
+    Keyboard.isVisible(),
+  );
   useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener(`${KEYBOARD_EVENT_PREFIX}Show`, () =>
-        setIsKeyboardVisible(true),
-      ),
-      Keyboard.addListener(`${KEYBOARD_EVENT_PREFIX}Hide`, () =>
-        setIsKeyboardVisible(false),
-      ),
-    ];
+    const subscriptions = Object.entries(VISIBILITY_BY_EVENT).map(
+      ([eventName, isVisible]) =>
+        Keyboard.addListener(eventName, () => setIsKeyboardVisible(isVisible)),
+    );
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
   return isKeyboardVisible ? 0 : insets.bottom;

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  KeyboardAvoidingView,
+  AccessibilityInfo,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -34,6 +34,7 @@ export function BottomSheet({title, onDismiss, footer, children}) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const titleRef = useRef(null);
   const progress = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({opacity: progress.value}));
   const panelStyle = useAnimatedStyle(() => ({
@@ -45,12 +46,18 @@ export function BottomSheet({title, onDismiss, footer, children}) {
   useEffect(() => {
     progress.value = withTiming(1, ENTRANCE);
   }, [progress]);
+  // A screen reader cannot focus the title while the panel is transparent.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus'),
+      ENTRANCE.duration,
+    );
+    return () => clearTimeout(timer);
+  }, []);
   useAndroidBack(dismiss);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.container, {paddingTop: insets.top + spacing.md}]}>
+    <View style={[styles.container, {paddingTop: insets.top + spacing.md}]}>
       <Animated.View
         aria-hidden
         style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
@@ -73,6 +80,7 @@ export function BottomSheet({title, onDismiss, footer, children}) {
         ]}>
         <View style={styles.header}>
           <AppText
+            ref={titleRef}
             role="heading"
             variant="title"
             color="textStrong"
@@ -95,7 +103,7 @@ export function BottomSheet({title, onDismiss, footer, children}) {
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -4,10 +4,15 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {createId} from '../../utils/createId';
 import {SheetContext} from './SheetContext';
 
-/** Hides covered content from screen readers and from keyboard focus. */
+/**
+ * Hides covered content from screen readers and from keyboard focus. If the
+ * view were collapsable, toggling `aria-hidden` would reparent every native
+ * screen, which restarts the camera and resets scroll positions.
+ */
 function Layer({isCovered, children}) {
   return (
     <View
+      collapsable={false}
       aria-hidden={isCovered}
       inert={isCovered}
       style={StyleSheet.absoluteFill}>
