@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {getUserMessage} from '../../utils/UserError';
 import {Banner} from '../Banner';
 import {Button} from '../Button';
-import {FormField} from '../FormField';
+import {FormFieldList} from '../FormFieldList';
 import {usePendingPress} from '../usePendingPress';
 import {BottomSheet} from './BottomSheet';
 import {useConfirmDiscard} from './useConfirmDiscard';
@@ -30,16 +30,17 @@ export function FormSheet({
   const {t} = useTranslation();
   const confirmDiscard = useConfirmDiscard();
   const [submitError, setSubmitError] = useState(null);
-  const {control, handleSubmit, setFocus, formState} = useForm({
+  const form = useForm({
     resolver: valibotResolver(schema),
     defaultValues: Object.fromEntries(
       fields.map(({name}) => [name, initialValues?.[name] ?? '']),
     ),
   });
-  const {isDirty} = formState;
+  const {isDirty} = form.formState;
+  const [firstField, ...otherFields] = fields;
 
   const {handlePress: submit} = usePendingPress(
-    handleSubmit(async values => {
+    form.handleSubmit(async values => {
       try {
         onClose(await onSubmit(values));
       } catch (error) {
@@ -54,15 +55,6 @@ export function FormSheet({
     }
   }
 
-  function getReturnKeyProps(index) {
-    const nextField = fields[index + 1];
-    return {
-      enterKeyHint: nextField ? 'next' : 'done',
-      submitBehavior: 'submit',
-      onSubmitEditing: nextField ? () => setFocus(nextField.name) : submit,
-    };
-  }
-
   return (
     <BottomSheet
       title={title}
@@ -75,15 +67,11 @@ export function FormSheet({
           <Button label={submitLabel ?? t('common.save')} onPress={submit} />
         </>
       }>
-      {fields.map((field, index) => (
-        <FormField
-          key={field.name}
-          control={control}
-          autoFocus={index === 0}
-          {...(field.multiline ? null : getReturnKeyProps(index))}
-          {...field}
-        />
-      ))}
+      <FormFieldList
+        form={form}
+        fields={[{autoFocus: true, ...firstField}, ...otherFields]}
+        onSubmit={submit}
+      />
     </BottomSheet>
   );
 }

@@ -8,7 +8,7 @@ import {saveBusinessProfile} from '../../actions/businessProfile';
 import {ActionPanel} from '../../components/ActionPanel';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {FormField} from '../../components/FormField';
+import {FormFieldList} from '../../components/FormFieldList';
 import {Header} from '../../components/Header';
 import {ReportDefaultsFields} from '../../components/ReportDefaultsFields';
 import {Screen} from '../../components/Screen';
@@ -45,13 +45,14 @@ export function BusinessProfileScreen({navigation}) {
   const profile = useBusinessProfile();
   const logo = useLogoDraft(profile.logoUri);
   const [saveError, setSaveError] = useState(null);
-  const {control, handleSubmit, setFocus, setValue, watch, formState} = useForm(
-    {
-      resolver: valibotResolver(businessProfileSchema),
-      defaultValues: toFormValues(profile),
-    },
+  const form = useForm({
+    resolver: valibotResolver(businessProfileSchema),
+    defaultValues: toFormValues(profile),
+  });
+  const draft = form.watch();
+  const allowLeaving = useDiscardGuard(
+    form.formState.isDirty || logo.isChanged,
   );
-  const allowLeaving = useDiscardGuard(formState.isDirty || logo.isChanged);
 
   async function saveProfile(values) {
     try {
@@ -65,38 +66,25 @@ export function BusinessProfileScreen({navigation}) {
     navigation.goBack();
   }
 
-  function getReturnKeyProps(nextField) {
-    return nextField
-      ? {
-          enterKeyHint: 'next',
-          submitBehavior: 'submit',
-          onSubmitEditing: () => setFocus(nextField.name),
-        }
-      : {enterKeyHint: 'done'};
-  }
-
   return (
     <Screen>
       <Header title={t('businessProfile.title')} />
       <ScreenScrollView>
-        <ReportHeaderPreview
-          control={control}
-          logoDisplayUri={logo.displayUri}
-        />
+        <ReportHeaderPreview profile={draft} logoDisplayUri={logo.displayUri} />
         <LogoButtons logo={logo} />
-        {TEXT_FIELDS.map((field, index) => (
-          <FormField
-            key={field.name}
-            control={control}
-            label={t(`businessProfile.${field.name}`)}
-            {...getReturnKeyProps(TEXT_FIELDS[index + 1])}
-            {...field}
-          />
-        ))}
+        <FormFieldList
+          form={form}
+          fields={TEXT_FIELDS.map(field => ({
+            ...field,
+            label: t(`businessProfile.${field.name}`),
+          }))}
+        />
         <SectionHeader title={t('businessProfile.reportDefaults')} />
         <ReportDefaultsFields
-          values={watch()}
-          onChange={(name, value) => setValue(name, value, {shouldDirty: true})}
+          values={draft}
+          onChange={(name, value) =>
+            form.setValue(name, value, {shouldDirty: true})
+          }
         />
       </ScreenScrollView>
       <ActionPanel>
@@ -106,7 +94,7 @@ export function BusinessProfileScreen({navigation}) {
         <Button
           label={t('common.save')}
           isDisabled={logo.isLoading}
-          onPress={handleSubmit(saveProfile)}
+          onPress={form.handleSubmit(saveProfile)}
         />
       </ActionPanel>
     </Screen>

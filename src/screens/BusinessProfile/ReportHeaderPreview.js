@@ -1,4 +1,3 @@
-import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -20,13 +19,12 @@ function PaperText({color, style, ...textProps}) {
   );
 }
 
-/** The top of a report's cover, with the values of the form `control` as they are typed. */
-export function ReportHeaderPreview({control, logoDisplayUri}) {
+/** The top of a report's cover, with the fields of `profile` as they are typed. */
+export function ReportHeaderPreview({profile, logoDisplayUri}) {
   const {t} = useTranslation();
-  const values = useWatch({control});
-  const companyName = values.companyName.trim();
+  const companyName = profile.companyName.trim();
   const contactLines = CONTACT_FIELD_NAMES.map(name =>
-    values[name].trim(),
+    profile[name].trim(),
   ).filter(Boolean);
 
   return (
