@@ -35,8 +35,7 @@ test('New job creates a client, a property and a first room inline', async () =>
   await pressButton(page, 'New client');
   await fillField(page, 'Name', 'Elm House');
   await pressButton(page, 'Save');
-  await pressButton(page, 'New property');
-  await fillField(page, 'Property name', 'Annexe');
+  await page.getByRole('checkbox', {name: 'Home'}).click();
   await pressButton(page, 'Save');
   await page.getByRole('radio', {name: 'No rooms yet'}).click();
   await pressButton(page, 'Start Before photos');
@@ -49,6 +48,6 @@ test('New job creates a client, a property and a first room inline', async () =>
   expect(clients[job.clientId].name).toBe('Elm House');
   expect(properties[job.propertyId]).toMatchObject({
     clientId: job.clientId,
-    label: 'Annexe',
+    label: 'Home',
   });
 });

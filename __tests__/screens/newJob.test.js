@@ -1,7 +1,6 @@
 import '../support/phoneLayout';
 
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {BackHandler, Platform} from 'react-native';
 
 import {seedSampleLibrary} from '../../dev/sampleData/seedSampleLibrary';
 import {NewJobScreen} from '../../src/screens/NewJob/NewJobScreen';
@@ -37,8 +36,6 @@ async function startJob(app) {
     app.navigation.getCurrentRoute().params.jobId
   ];
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 test('lists the clients of the latest visits first', async () => {
   await renderNewJob();
@@ -115,16 +112,31 @@ test('Back keeps every choice', async () => {
   expect(screen.getByRole('radio', {name: 'Deep clean'})).toBeChecked();
 });
 
-test('Android back returns to the previous step', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
-  await renderNewJob();
+test('a back gesture returns to the previous step', async () => {
+  const {navigation} = await renderNewJob();
   await press('Elm House');
 
-  const [, handleBack] = addListener.mock.lastCall;
-  await act(async () => handleBack());
+  await act(async () => navigation.goBack());
 
   expect(screen.getByRole('radio', {name: 'Elm House'})).toBeChecked();
+});
+
+test('Back at the first step shown leaves New job', async () => {
+  const app = await renderNewJob(getMainHouseParams);
+
+  await press('Back');
+
+  expect(listRouteNames(app)).toEqual(['Home']);
+});
+
+test('asks at once for the property of a client who has none', async () => {
+  await renderNewJob();
+  await press('New client');
+  await typeText('Name', 'Castle View');
+
+  await press('Save');
+
+  expect(await screen.findByLabelText('Property name')).toBeOnTheScreen();
 });
 
 test('closing at the last step creates no job', async () => {

@@ -58,6 +58,9 @@ export function useClientForms() {
           kind: 'name',
           label: t('clientForms.propertyLabel'),
           placeholder: t('clientForms.propertyLabelExample'),
+          suggestions: property
+            ? []
+            : t('clientForms.propertyLabelSuggestions', {returnObjects: true}),
         },
         {
           name: 'addressText',

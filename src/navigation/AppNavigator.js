@@ -1,10 +1,9 @@
 import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {StyleSheet} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
 
 import {colors} from '../theme';
 import {ROUTES} from './routes';
+import {useScreenOptions} from './useScreenOptions';
 
 const Stack = createStackNavigator();
 
@@ -21,13 +20,9 @@ const NAVIGATION_THEME = {
 const ROUTES_WITHOUT_SWIPE_BACK = ['Annotate', 'Camera', 'PhotoViewer'];
 
 export function AppNavigator({ref}) {
-  const isMotionReduced = useReducedMotion();
+  const screenOptions = useScreenOptions();
   const getScreenOptions = ({route}) => ({
-    headerShown: false,
-    cardStyle: styles.card,
-    // Not 'none': the stack would then collapse a covered screen, and its list
-    // would measure every row as 0 high and mount all of them.
-    ...(isMotionReduced && {animation: 'fade'}),
+    ...screenOptions,
     ...(ROUTES_WITHOUT_SWIPE_BACK.includes(route.name) && {
       gestureEnabled: false,
     }),
@@ -42,7 +37,3 @@ export function AppNavigator({ref}) {
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {flex: 1},
-});

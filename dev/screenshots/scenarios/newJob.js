@@ -5,6 +5,14 @@ import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
 
 const openNewJob = ({navigate}) => navigate('NewJob');
 
+async function addFirstClient({page, navigate}) {
+  await navigate('NewJob');
+  await pressButton(page, 'New client');
+  await page.getByLabel('Name').fill('Sample Lettings');
+  await pressButton(page, 'Save');
+  await page.getByLabel('Property name').waitFor();
+}
+
 export const scenarios = [
   {name: 'new-job-client-empty', seed: seedEmptyLibrary, run: openNewJob},
   {name: 'new-job-client', seed: seedSampleLibrary, run: openNewJob},
@@ -31,15 +39,13 @@ export const scenarios = [
       await pressButton(page, 'Save');
     },
   },
+  {name: 'new-job-property-form', seed: seedEmptyLibrary, run: addFirstClient},
   {
     name: 'new-job-property-empty',
     seed: seedEmptyLibrary,
-    async run({page, navigate}) {
-      await navigate('NewJob');
-      await pressButton(page, 'New client');
-      await page.getByLabel('Name').fill('Sample Lettings');
-      await pressButton(page, 'Save');
-      await page.getByText('No properties yet').waitFor();
+    async run(app) {
+      await addFirstClient(app);
+      await pressButton(app.page.getByRole('dialog'), 'Close');
     },
   },
   {

@@ -7,6 +7,7 @@ export const clientForms = {
   newProperty: 'New property',
   editProperty: 'Edit property',
   propertyLabel: 'Property name',
-  propertyLabelExample: 'For example, Home or Flat 2',
+  propertyLabelExample: 'For example, Flat 2',
+  propertyLabelSuggestions: ['Home', 'Office', 'Holiday let'],
   address: 'Address',
 };

@@ -33,7 +33,9 @@ export function ClientsScreen({navigation}) {
     navigation.navigate('ClientDetail', {clientId});
 
   async function addClient() {
-    const clientId = await openClientForm();
+    const clientId = await openClientForm({
+      name: results.length === 0 ? query.trim() : '',
+    });
     if (clientId) {
       setQuery('');
       openClient(clientId);

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useMemo} from 'react';
@@ -28,8 +29,9 @@ import {StepHeading} from './StepHeading';
 
 const getClientId = client => client.id;
 
-export function ClientStep({selectedId, onChoose}) {
+export function ClientStep({selectedId, onSelect}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {openClientForm} = useClientForms();
   const clients = useSelector(selectClientsByName);
   const latestJobs = useSelector(selectLatestJobByClient);
@@ -39,10 +41,15 @@ export function ClientStep({selectedId, onChoose}) {
     [results, latestJobs],
   );
 
+  function chooseClient(clientId) {
+    onSelect(clientId);
+    navigation.navigate('PropertyStep');
+  }
+
   async function addClient() {
     const clientId = await openClientForm({name: query.trim()});
     if (clientId) {
-      onChoose(clientId);
+      chooseClient(clientId);
     }
   }
 
@@ -63,8 +70,8 @@ export function ClientStep({selectedId, onChoose}) {
           {heading}
           <EmptyState
             icon={UserRound}
-            title={t('newJob.client.emptyTitle')}
-            message={t('newJob.client.emptyMessage')}
+            title={t('clients.emptyTitle')}
+            message={t('clients.emptyMessage')}
           />
         </ScreenScrollView>
       ) : (
@@ -73,7 +80,7 @@ export function ClientStep({selectedId, onChoose}) {
             {/* While typing, the keyboard leaves no room for the heading. */}
             {query === '' && heading}
             <SearchField
-              label={t('newJob.client.search')}
+              label={t('clients.search')}
               value={query}
               onChangeText={setQuery}
               style={styles.search}
@@ -93,7 +100,7 @@ export function ClientStep({selectedId, onChoose}) {
                   title={client.name}
                   subtitle={describeClient(client)}
                   isSelected={client.id === selectedId}
-                  onPress={() => onChoose(client.id)}
+                  onPress={() => chooseClient(client.id)}
                 />
               )}
             />

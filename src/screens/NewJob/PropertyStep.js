@@ -1,6 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
 import HousePlus from 'lucide-react-native/icons/house-plus';
-import {useMemo} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -12,27 +13,40 @@ import {GroupedList} from '../../components/GroupedList';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {useClientForms} from '../../hooks/useClientForms';
 import {selectClientProperties} from '../../store/listSelectors';
+import {selectClient} from '../../store/selectors';
 import {readableColumn, spacing} from '../../theme';
 import {ChoiceRow} from './ChoiceRow';
 import {StepHeading} from './StepHeading';
 
 const getPropertyId = property => property.id;
 
-export function PropertyStep({client, selectedId, onChoose}) {
+export function PropertyStep({clientId, selectedId, onSelect}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {openPropertyForm} = useClientForms();
+  const client = useSelector(state => selectClient(state, clientId));
   const properties = useSelector(state =>
-    selectClientProperties(state, client.id),
+    selectClientProperties(state, clientId),
   );
-  const groups = useMemo(() => [{items: properties}], [properties]);
   const isEmpty = properties.length === 0;
 
+  function chooseProperty(propertyId) {
+    onSelect(propertyId);
+    navigation.navigate('RoomsStep');
+  }
+
   async function addProperty() {
-    const propertyId = await openPropertyForm({clientId: client.id});
+    const propertyId = await openPropertyForm({clientId});
     if (propertyId) {
-      onChoose(propertyId);
+      chooseProperty(propertyId);
     }
   }
+
+  // A client without properties leaves nothing to choose.
+  const addFirstProperty = useEffectEvent(() => isEmpty && addProperty());
+  useEffect(() => {
+    addFirstProperty();
+  }, []);
 
   const heading = (
     <StepHeading title={t('newJob.property.title')} subtitle={client.name} />
@@ -44,15 +58,15 @@ export function PropertyStep({client, selectedId, onChoose}) {
           {heading}
           <EmptyState
             icon={House}
-            title={t('newJob.property.emptyTitle')}
-            message={t('newJob.property.emptyMessage')}
+            title={t('clients.noPropertiesTitle')}
+            message={t('clients.noPropertiesMessage')}
           />
         </ScreenScrollView>
       ) : (
         <View style={styles.column}>
           <GroupedList
             isSingleColumn
-            groups={groups}
+            groups={[{items: properties}]}
             getItemKey={getPropertyId}
             ListHeaderComponent={heading}
             ListHeaderComponentStyle={styles.heading}
@@ -62,7 +76,7 @@ export function PropertyStep({client, selectedId, onChoose}) {
                 title={property.label}
                 subtitle={property.addressText}
                 isSelected={property.id === selectedId}
-                onPress={() => onChoose(property.id)}
+                onPress={() => chooseProperty(property.id)}
               />
             )}
           />

@@ -5,6 +5,7 @@ import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import {useTranslation} from 'react-i18next';
 
 import {OptionCard} from '../../components/OptionCard';
+import {countChecklistItems} from '../../domain/templates';
 import {formatDayHeading} from '../../utils/dates';
 
 const NAMED_ROOM_COUNT = 2;
@@ -34,8 +35,8 @@ function describeSource({type, visitDate, structure: {title, rooms}}, t) {
         subtitle: listRoomNames(rooms, t),
       };
     case 'template': {
-      const count = rooms.flatMap(room => room.checklist).length;
-      const itemCount = t('newJob.rooms.checklistItemCount', {count});
+      const count = countChecklistItems({rooms});
+      const itemCount = t('templates.itemCount', {count});
       return {icon: Sparkles, title, subtitle: `${roomCount} · ${itemCount}`};
     }
     default:

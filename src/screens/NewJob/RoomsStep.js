@@ -1,8 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useStore} from 'react-redux';
+import {useDispatch, useSelector, useStore} from 'react-redux';
 
 import {createJob} from '../../actions/jobs';
 import {ActionPanel} from '../../components/ActionPanel';
@@ -14,6 +13,7 @@ import {roomNameSchema} from '../../domain/fieldSchemas';
 import {listRoomSources} from '../../domain/roomSources';
 import {useRunAction} from '../../hooks/useRunAction';
 import {selectPropertyJobs} from '../../store/listSelectors';
+import {selectClient, selectProperty} from '../../store/selectors';
 import {selectRoomTemplates} from '../../store/templateSelectors';
 import {RoomSourceCard} from './RoomSourceCard';
 import {StepHeading} from './StepHeading';
@@ -33,12 +33,13 @@ function useRoomSources(property) {
   return sources;
 }
 
-export function RoomsStep({client, property, selectedKey, onSelect}) {
+export function RoomsStep({propertyId, selectedKey, onSelect, onCreate}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useDispatch();
   const runAction = useRunAction();
   const {promptText} = useSheets();
+  const property = useSelector(state => selectProperty(state, propertyId));
+  const client = useSelector(state => selectClient(state, property.clientId));
   const sources = useRoomSources(property);
   const selectedSource =
     sources.find(source => source.key === selectedKey) ?? sources[0];
@@ -47,14 +48,14 @@ export function RoomsStep({client, property, selectedKey, onSelect}) {
     const options = {
       ...selectedSource.structure,
       clientId: client.id,
-      propertyId: property.id,
+      propertyId,
     };
     if (options.rooms.length > 0) {
       return runAction(createJob(options));
     }
     return promptText({
       title: t('newJob.rooms.firstRoomTitle'),
-      label: t('newJob.rooms.roomName'),
+      label: t('listEditor.roomName'),
       placeholder: t('newJob.rooms.roomNameExample'),
       submitLabel: t('newJob.rooms.openCamera'),
       schema: roomNameSchema,
@@ -65,7 +66,7 @@ export function RoomsStep({client, property, selectedKey, onSelect}) {
   async function startJob() {
     const jobId = await createSelectedJob();
     if (jobId) {
-      navigation.replace('Camera', {jobId, slot: 'before'});
+      onCreate(jobId);
     }
   }
 
