@@ -85,20 +85,25 @@ test('discards a shot whose pair was deleted before it was stored', async () => 
   expect(await library.files.listFiles()).toEqual([]);
 });
 
-test('keeps a shot that cannot be resized, and resizes it at the next launch', async () => {
-  const library = await createPhotoLibrary();
-  jest
-    .spyOn(library.services.imageProcessor, 'resizeImage')
-    .mockRejectedValue(new Error('Out of memory'));
-  await library.takePhoto({content: createLargeImage()});
-  await library.finishResizing();
+test.each(['draft', 'sent'])(
+  'resizes a failed shot of a %s job at the next launch',
+  async status => {
+    const library = await createPhotoLibrary();
+    jest
+      .spyOn(library.services.imageProcessor, 'resizeImage')
+      .mockRejectedValue(new Error('Out of memory'));
+    await library.takePhoto({content: createLargeImage()});
+    await library.finishResizing();
+    const job = {...library.getJob(), status};
+    await library.store.dispatch(commitChanges({jobs: {[job.id]: job}}));
 
-  const restarted = await library.restart();
-  await restarted.store.dispatch(resizeLeftoverPhotos());
+    const restarted = await library.restart();
+    await restarted.store.dispatch(resizeLeftoverPhotos());
 
-  expect((await restarted.readImage()).width).toBe(2048);
-  await expectFilesToMatchRecords(restarted);
-});
+    expect((await restarted.readImage()).width).toBe(2048);
+    await expectFilesToMatchRecords(restarted);
+  },
+);
 
 describe('while a shot is being resized', () => {
   test('the shot is already stored', async () => {
