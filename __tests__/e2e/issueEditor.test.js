@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 
 import {getSamplePhotoPath} from '../../dev/sampleData/sampleImages';
+import {listUnresizedUris} from '../../src/domain/unresizedPhotos';
+import {holdResizing} from '../support/photoLibrary';
 import {openJobScreen, openRoom, seedSampleJob} from './support/jobScreens';
 import {waitUntil} from './support/launchApp';
 
@@ -105,6 +107,30 @@ test('a cancelled photo choice leaves no blank issue', async () => {
   await waitForClose(page);
 
   expect((await readJob()).issues).toEqual(job.issues);
+});
+
+test('a new issue is not stored while the camera waits for its photo', async () => {
+  const {job, press, getButton, readJob} = await openNewIssue();
+
+  await press('Camera');
+  await getButton('Take photo').waitFor();
+
+  expect(await readJob()).toEqual(job);
+});
+
+test('a photo removed while it is being resized stays removed', async () => {
+  const {page, services, press, getField, readJob} = await openNewIssue();
+  const gate = holdResizing(services);
+  await getField('Description').fill('Wine stain');
+
+  await press('Camera', 'Take photo', 'Remove photo');
+  gate.release();
+  await waitUntil(async () => listUnresizedUris(await readJob()).length === 0);
+  await page.getByRole('button', {name: 'From this job'}).waitFor();
+  await press('Save issue');
+  await waitForClose(page);
+
+  expect((await readJob()).issues.at(-1).photoUri).toBeNull();
 });
 
 test('discarding keeps an existing issue and its photo', async () => {

@@ -1,8 +1,10 @@
 import {mergeFields, updateById} from '../utils/collections';
+import {getIssue, saveIssue} from './issues';
 
 /**
  * Addresses one photo of a job: a slot of a pair, or an issue's own photo.
- * @typedef {{pairId: string, slot: 'before' | 'after'} | {issueId: string}} PhotoTarget
+ * `newIssue` holds the fields of an issue that is stored only once it has the photo.
+ * @typedef {{pairId: string, slot: 'before' | 'after'} | {issueId: string, newIssue?: object}} PhotoTarget
  */
 
 function getPhotoFields({pairId, slot, issueId}) {
@@ -24,7 +26,7 @@ function getPhotoFields({pairId, slot, issueId}) {
 /** Returns the pair or issue that holds `target`, or undefined when it is deleted. */
 export function getPhotoOwner(job, target) {
   const {listName, id} = getPhotoFields(target);
-  return job[listName].find(record => record.id === id);
+  return job[listName].find(record => record.id === id) ?? target.newIssue;
 }
 
 /**
@@ -62,6 +64,12 @@ export function getIssuePhotoTarget(job, issue) {
   return targets.find(target => getPhoto(job, target)) ?? null;
 }
 
+function addNewIssue(job, {issueId, newIssue}) {
+  return newIssue && !getIssue(job, issueId)
+    ? saveIssue(job, {...newIssue, issueId})
+    : job;
+}
+
 /**
  * Sets the original photo of `target` and drops its annotated copy.
  * @param {?string} options.capturedAt Local time with UTC offset.
@@ -70,7 +78,11 @@ export function getIssuePhotoTarget(job, issue) {
 export function setPhoto(job, {target, uri, capturedAt = null, captureSource}) {
   const metadata = {uri, jobId: job.id, capturedAt, captureSource};
   return {
-    ...setPhotoUris(job, {target, uri, annotatedUri: null}),
+    ...setPhotoUris(addNewIssue(job, target), {
+      target,
+      uri,
+      annotatedUri: null,
+    }),
     photoMetadata: [...job.photoMetadata, metadata],
   };
 }

@@ -67,6 +67,7 @@ export function IssueEditorScreen({route}) {
           value={draft.type}
           onChange={type => setFields({type})}
         />
+        {!isOverLimit && <IssuePhotoField job={job} form={form} />}
         <View {...frameProps}>
           <FormField
             control={form.control}
@@ -90,7 +91,6 @@ export function IssueEditorScreen({route}) {
             onChange={roomId => setFields({roomId})}
           />
         )}
-        <IssuePhotoField job={job} form={form} />
       </ScreenScrollView>
       <ActionPanel>
         <Button

@@ -12,6 +12,7 @@ import {Photo} from '../../components/Photo';
 import {PhotoLabel} from '../../components/PhotoLabel';
 import {useSheets} from '../../components/sheets/useSheets';
 import {Touchable} from '../../components/Touchable';
+import {useLayout} from '../../components/useLayout';
 import {getPhoto} from '../../domain/photos';
 import {useDisplayUri} from '../../hooks/useLibrary';
 import {usePhotoActions} from '../../hooks/usePhotoActions';
@@ -66,16 +67,11 @@ function SelectedPhoto({job, target, onReplace, onRemove}) {
 export function IssuePhotoField({job, form}) {
   const {t} = useTranslation();
   const {openMenu} = useSheets();
+  const {hasLargeText} = useLayout();
   const sources = usePhotoSources(job, form);
 
   const chooseSource = () =>
     openMenu({title: t('photos.replace.title'), items: sources});
-  const removePhoto = () =>
-    form.setFields({
-      photoPairId: null,
-      photoSlot: null,
-      removedPhotoUri: form.storedIssue?.photoUri ?? null,
-    });
 
   return (
     <View style={styles.field}>
@@ -85,16 +81,16 @@ export function IssuePhotoField({job, form}) {
           job={job}
           target={form.photoTarget}
           onReplace={chooseSource}
-          onRemove={removePhoto}
+          onRemove={form.clearPhoto}
         />
       ) : (
-        <View style={styles.sources}>
+        <View style={[styles.sources, !hasLargeText && styles.row]}>
           {sources.map(source => (
             <Button
               key={source.label}
               variant="secondary"
               isCompact
-              style={styles.source}
+              style={!hasLargeText && styles.tile}
               {...source}
             />
           ))}
@@ -106,8 +102,9 @@ export function IssuePhotoField({job, form}) {
 
 const styles = StyleSheet.create({
   field: {gap: spacing.sm},
-  sources: {flexDirection: 'row', gap: spacing.sm},
-  source: {
+  sources: {gap: spacing.sm},
+  row: {flexDirection: 'row'},
+  tile: {
     flex: 1,
     flexDirection: 'column',
     justifyContent: 'flex-start',
@@ -115,7 +112,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   photo: {
-    aspectRatio: 4 / 3,
+    aspectRatio: 3 / 2,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },

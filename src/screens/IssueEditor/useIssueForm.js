@@ -2,33 +2,39 @@ import {valibotResolver} from '@hookform/resolvers/valibot';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
+import {useStore} from 'react-redux';
+import * as v from 'valibot';
 
 import {discardNewIssue} from '../../actions/issues';
+import {resizeJobPhotos} from '../../actions/photoResizing';
 import {
   createIssueDraft,
   createIssueDraftSchema,
   getDraftPhotoTarget,
   saveIssueDraft,
 } from '../../domain/issueDrafts';
-import {deleteIssue, getIssue, saveIssue} from '../../domain/issues';
+import {deleteIssue, getIssue} from '../../domain/issues';
+import {issueSchema} from '../../domain/schemas';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useEditJob} from '../../hooks/useEditJob';
 import {useRunAction} from '../../hooks/useRunAction';
+import {selectJob} from '../../store/selectors';
 import {createId} from '../../utils/createId';
 
 /**
- * Holds the draft of an issue. An own photo needs a stored issue, so
- * `prepareForPhoto` stores a new one early; leaving without Save discards it.
+ * Holds the draft of an issue. A new issue is stored as soon as it has its own
+ * photo, which then survives a termination; leaving without Save discards it.
  * @param {{issueId?: string, roomId?: string}} params Without `issueId` the issue is new.
  */
 export function useIssueForm(job, params) {
   const navigation = useNavigation();
+  const store = useStore();
   const runAction = useRunAction();
   const {applyEdit} = useEditJob(job.id);
   const [issueId] = useState(() => params.issueId ?? createId());
   const isNew = !params.issueId;
   const storedIssue = getIssue(job, issueId);
-  /** The job as it was before a new issue was stored early; null once that issue is saved. */
+  /** The job as it was before a new issue was given a photo; null once that issue is saved. */
   const previousJobRef = useRef(null);
 
   const {control, formState, handleSubmit, setValue, trigger} = useForm({
@@ -61,9 +67,10 @@ export function useIssueForm(job, params) {
     [issueId, runAction],
   );
 
-  /** Resolves to false when the edit is refused, which a toast then explains. */
-  async function tryEdit(transformJob, options) {
-    return (await applyEdit(transformJob, options)) !== undefined;
+  function setFields(fields) {
+    for (const [name, value] of Object.entries(fields)) {
+      setValue(name, value, {shouldDirty: true});
+    }
   }
 
   function closeEditor() {
@@ -71,13 +78,29 @@ export function useIssueForm(job, params) {
     navigation.goBack();
   }
 
-  /** Resolves to whether the issue is stored. */
-  async function prepareForPhoto() {
+  /** Resolves to the target of the issue's own photo, or to null when the description is too long. */
+  async function prepareOwnPhotoTarget() {
     if (storedIssue) {
-      return true;
+      return {issueId};
+    }
+    if (!v.is(issueSchema, draft)) {
+      await trigger('description', {shouldFocus: true});
+      return null;
     }
     previousJobRef.current = job;
-    return tryEdit(saveIssue, draft);
+    return {issueId, newIssue: draft};
+  }
+
+  /** Drops the link to a photo of the job, and marks the own photo for removal on Save. */
+  async function clearPhoto() {
+    // Resizing changes the URI that identifies the removed photo.
+    await runAction(resizeJobPhotos(job.id));
+    const issue = getIssue(selectJob(store.getState(), job.id), issueId);
+    setFields({
+      photoPairId: null,
+      photoSlot: null,
+      removedPhotoUri: issue?.photoUri ?? null,
+    });
   }
 
   return {
@@ -86,14 +109,12 @@ export function useIssueForm(job, params) {
     isNew,
     storedIssue,
     photoTarget,
-    prepareForPhoto,
-    setFields(fields) {
-      for (const [name, value] of Object.entries(fields)) {
-        setValue(name, value, {shouldDirty: true});
-      }
-    },
+    prepareOwnPhotoTarget,
+    clearPhoto,
+    setFields,
     saveAndClose: handleSubmit(async values => {
-      if (await tryEdit(saveIssueDraft, values)) {
+      const isRefused = (await applyEdit(saveIssueDraft, values)) === undefined;
+      if (!isRefused) {
         previousJobRef.current = null;
         closeEditor();
       }

@@ -17,23 +17,24 @@ export function usePhotoSources(job, form) {
   const {t} = useTranslation();
   const {openSheet} = useSheets();
   const {pickPhoto, takePhoto} = usePhotoActions(job.id);
-  const {issueId, roomId} = form.draft;
+  const {roomId} = form.draft;
 
   async function addOwnPhoto(choosePhoto) {
     Keyboard.dismiss();
-    if (await form.prepareForPhoto()) {
-      await choosePhoto({issueId});
+    const target = await form.prepareOwnPhotoTarget();
+    if (target) {
+      await choosePhoto(target);
     }
   }
 
   async function linkJobPhoto() {
     const choice = await openSheet(JobPhotoSheet, {job, roomId});
     if (choice) {
+      await form.clearPhoto();
       form.setFields({
         roomId: roomId ?? choice.room.id,
         photoPairId: choice.pair.id,
         photoSlot: choice.slot,
-        removedPhotoUri: form.storedIssue?.photoUri ?? null,
       });
     }
   }
