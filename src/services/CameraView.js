@@ -44,6 +44,7 @@ export function CameraView({
   isActive,
   isTorchOn,
   onReady,
+  onRotationChange,
   onUnavailable,
   ref,
   style,
@@ -95,6 +96,7 @@ export function CameraView({
       enableNativeZoomGesture
       onStarted={handleStarted}
       onStopped={() => setIsRunning(false)}
+      onUIRotationChanged={onRotationChange}
       onError={() => onUnavailable()}
       style={style}
     />

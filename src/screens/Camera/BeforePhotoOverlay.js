@@ -11,11 +11,23 @@ import {Slider} from './Slider';
 const INITIAL_OPACITY = 0.35;
 const MAX_LABEL_FONT_SCALE = 1.2;
 
+/** Returns the style of a box that covers a frame of `size` after it is rotated. */
+function getRotatedBoxStyle({width, height}, rotation) {
+  const isSideways = rotation % 180 !== 0;
+  return {
+    width: isSideways ? height : width,
+    height: isSideways ? width : height,
+    transform: [{rotate: `${rotation}deg`}],
+  };
+}
+
 /**
  * Lays the Before photo over the viewfinder, so that the After is taken from the
  * same spot. It draws nothing while `uri` is null, but keeps the chosen opacity.
+ * @param {number} props.rotation Degrees that keep the photo upright when the
+ *   phone is turned while its screen rotation is locked.
  */
-export function BeforePhotoOverlay({uri}) {
+export function BeforePhotoOverlay({uri, size, rotation}) {
   const {t} = useTranslation();
   const [opacity, setOpacity] = useState(INITIAL_OPACITY);
   if (!uri) {
@@ -31,7 +43,7 @@ export function BeforePhotoOverlay({uri}) {
           source={{uri}}
           resizeMode="contain"
           resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
+          style={getRotatedBoxStyle(size, rotation)}
         />
       </View>
       <View style={styles.pill}>
@@ -53,7 +65,11 @@ export function BeforePhotoOverlay({uri}) {
 }
 
 const styles = StyleSheet.create({
-  photo: {pointerEvents: 'none'},
+  photo: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   pill: {
     position: 'absolute',
     bottom: spacing.md,

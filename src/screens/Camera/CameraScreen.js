@@ -43,6 +43,11 @@ export function CameraScreen({navigation, route: {params}}) {
   }, [session.isFinished]);
   useAndroidBack(session.close, isFocused);
 
+  function handleUnavailable() {
+    setCameraDetails(null);
+    access.reportUnavailable();
+  }
+
   const isContinuous = !params.target;
   const target = session.currentTarget ?? session.lastTarget;
   const header = (
@@ -91,7 +96,7 @@ export function CameraScreen({navigation, route: {params}}) {
             isTorchOn={isTorchOn}
             frameAspectRatio={cameraDetails?.frameAspectRatio}
             onReady={setCameraDetails}
-            onUnavailable={access.reportUnavailable}
+            onUnavailable={handleUnavailable}
           />
         </View>
         <CameraControls

@@ -19,7 +19,8 @@ export function Slider({label, value, onChange}) {
   return (
     <View
       accessible
-      role="slider"
+      // iOS makes only this role adjustable; `role="slider"` has no trait there.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}

@@ -1,4 +1,4 @@
-import {useImperativeHandle, useRef} from 'react';
+import {useImperativeHandle, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
@@ -55,6 +55,7 @@ export function Viewfinder({
   const getDisplayUri = useDisplayUri();
   const {isLandscape} = useLayout();
   const cameraRef = useRef(null);
+  const [rotation, setRotation] = useState(0);
   const blinkOpacity = useSharedValue(0);
   const blinkStyle = useAnimatedStyle(() => ({opacity: blinkOpacity.value}));
 
@@ -79,10 +80,15 @@ export function Viewfinder({
             <CameraView
               ref={cameraRef}
               style={StyleSheet.absoluteFill}
+              onRotationChange={setRotation}
               {...cameraProps}
             />
           )}
-          <BeforePhotoOverlay uri={getDisplayUri(beforePhoto?.uri)} />
+          <BeforePhotoOverlay
+            uri={getDisplayUri(beforePhoto?.uri)}
+            size={size}
+            rotation={rotation}
+          />
           {target?.slot && (
             <PhotoLabel
               text={getLabelText(t, {job, target, isRetaking})}
