@@ -2,6 +2,7 @@ import {DEVICES} from '../../dev/devices';
 import {seedFullJob} from '../../dev/sampleData/seedFullJob';
 import {openJobScreen, seedSampleJob} from './support/jobScreens';
 import {waitUntil} from './support/launchApp';
+import {launchPhotoApp} from './support/photoApp';
 
 const openJob = options => openJobScreen('JobDetail', options);
 const listRoomNames = job => job.rooms.map(room => room.name);
@@ -26,6 +27,19 @@ test('the main button opens the camera on the first empty After slot', async () 
 
   expect(await page.getByText(/^After photo \d/).innerText()).toBe(
     'After photo 4 of 6',
+  );
+});
+
+test('the After photos can start although a Before was skipped', async () => {
+  const {page, jobId, navigate, pressButton} = await launchPhotoApp({
+    beforePhotoSize: {width: 30, height: 40},
+  });
+  await navigate('JobDetail', {jobId});
+
+  await pressButton('Skip to After photos');
+
+  expect(await page.getByText(/^After photo \d/).innerText()).toBe(
+    'After photo 1 of 3',
   );
 });
 

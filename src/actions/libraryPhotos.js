@@ -2,9 +2,9 @@ import {Buffer} from 'buffer';
 import {load as loadImageTags} from 'exifreader';
 
 import {parseExifTime} from '../domain/captureTime';
-import {MAX_COUNT_PER_JOB, STORED_PHOTO} from '../domain/limits';
+import {STORED_PHOTO} from '../domain/limits';
 import {addPhotoPair} from '../domain/photoPairs';
-import {getPairsMissingSlot} from '../domain/progress';
+import {assertRoomCapacity, getEmptyPairs} from '../domain/roomCapacity';
 import {getRoom} from '../domain/rooms';
 import {t} from '../languages/i18n';
 import {selectJob} from '../store/selectors';
@@ -55,24 +55,6 @@ async function prepareLibraryPhoto({fileSystem, imageProcessor}, sourcePath) {
 /** Never rejects: the system empties the cache eventually. */
 function removePickedFiles({fileSystem}, paths) {
   return Promise.allSettled(paths.map(path => fileSystem.remove(path)));
-}
-
-function getEmptyPairs(job, {roomId, slot}) {
-  return getPairsMissingSlot(job, slot).filter(pair => pair.roomId === roomId);
-}
-
-/** Throws a UserError when `photoCount` more photos in the room's `slot` need too many pairs. */
-export function assertRoomCapacity(job, {roomId, slot, photoCount}) {
-  const limit = MAX_COUNT_PER_JOB.photoPairs;
-  const capacity =
-    getEmptyPairs(job, {roomId, slot}).length + limit - job.photoPairs.length;
-  if (photoCount > capacity) {
-    const messageKey = capacity > 0 ? 'photos.tooMany' : 'limits.photoPairs';
-    throw new UserError(
-      `photoCount ${photoCount} exceeds the capacity ${capacity} of room ${roomId}`,
-      {userMessage: t(messageKey, {limit, count: capacity})},
-    );
-  }
 }
 
 /** Makes a picked file the photo of `target` and resolves to true. Removes the file at `path`. */

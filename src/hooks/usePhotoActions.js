@@ -4,17 +4,14 @@ import Images from 'lucide-react-native/icons/images';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 
-import {
-  assertRoomCapacity,
-  saveLibraryPhoto,
-  saveRoomPhotos,
-} from '../actions/libraryPhotos';
+import {saveLibraryPhoto, saveRoomPhotos} from '../actions/libraryPhotos';
 import {deletePhoto} from '../actions/photos';
 import {PhotoImportSheet} from '../components/sheets/PhotoImportSheet';
 import {useSheets} from '../components/sheets/useSheets';
 import {showErrorToast, showToast} from '../components/toast';
+import {getPhotoKindName, getPhotoRoomName} from '../domain/photoDescriptions';
 import {getPhoto} from '../domain/photos';
-import {getPairsMissingSlot} from '../domain/progress';
+import {assertRoomCapacity, getEmptyPairs} from '../domain/roomCapacity';
 import {selectJob} from '../store/selectors';
 import {usePickLibraryPhotos} from './usePickLibraryPhotos';
 import {useRunAction} from './useRunAction';
@@ -83,7 +80,10 @@ export function usePhotoActions(jobId) {
   /** Resolves to whether the photo was removed. */
   async function removePhoto(target) {
     const isConfirmed = await confirm({
-      title: t('photos.remove.title'),
+      title: t('photos.remove.title', {
+        kind: getPhotoKindName(target),
+        room: getPhotoRoomName(getJob(), target),
+      }),
       message: t(
         `photos.remove.${isAnnotated(target) ? 'annotatedMessage' : 'message'}`,
       ),
@@ -102,9 +102,7 @@ export function usePhotoActions(jobId) {
       showErrorToast(error);
       return;
     }
-    const emptyPair = getPairsMissingSlot(getJob(), slot).find(
-      pair => pair.roomId === roomId,
-    );
+    const [emptyPair] = getEmptyPairs(getJob(), {roomId, slot});
     const photos = await pickLibraryPhotos({
       limit: 0,
       onUseCamera:

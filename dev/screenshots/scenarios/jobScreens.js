@@ -18,6 +18,19 @@ const withNewJob = rooms => async services => {
 };
 const seedOneRoom = withNewJob([{name: 'Kitchen'}]);
 
+const seedSkippedBefore = async services => {
+  const library = await seedDraft(services);
+  const photoPairs = library.job.photoPairs.map((pair, index) => ({
+    ...pair,
+    beforeUri: index === 1 ? null : pair.beforeUri,
+    afterUri: null,
+  }));
+  await library.saveRecords({
+    jobs: {[library.job.id]: {...library.job, photoPairs}},
+  });
+  return library;
+};
+
 const openJob = ({navigate, seeded: {job}}) =>
   navigate('JobDetail', {jobId: job.id});
 const openRoom =
@@ -65,6 +78,7 @@ const openMenu = press('More actions');
 export const scenarios = [
   ['job-detail-draft', seedDraft, openJob],
   ['job-detail-issues', seedDraft, openJob, scrollToEnd],
+  ['job-detail-skipped-before', seedSkippedBefore, openJob],
   ['job-detail-sent', seedSent, openJob],
   ['job-detail-new', seedOneRoom, openJob],
   ['job-detail-empty', withNewJob([]), openJob],

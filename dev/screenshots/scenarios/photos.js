@@ -171,6 +171,13 @@ const photoScenarios = [
     },
   },
   {
+    name: 'photo-viewer-remove',
+    async run(app) {
+      await app.navigate('PhotoViewer', getPhotoParams(app));
+      await pressButton(app, 'Remove');
+    },
+  },
+  {
     name: 'photo-viewer-damaged',
     async run(app) {
       const {files, jobs} = app.seeded;

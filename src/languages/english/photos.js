@@ -34,7 +34,7 @@ export const photos = {
     confirm: 'Replace photo',
   },
   remove: {
-    title: 'Remove this photo?',
+    title: 'Remove the {{kind}} of {{room}}?',
     message: 'It will be deleted from this job. This can’t be undone.',
     annotatedMessage:
       'The photo and the marks you drew on it will be deleted from this job. This can’t be undone.',

@@ -9,6 +9,7 @@ import {Chip} from '../../components/Chip';
 import {Icon} from '../../components/Icon';
 import {ProgressBar} from '../../components/ProgressBar';
 import {StatusChip} from '../../components/StatusChip';
+import {useLayout} from '../../components/useLayout';
 import {
   countDoneItems,
   countFilledSlots,
@@ -17,6 +18,7 @@ import {
 import {PHOTO_SLOTS} from '../../domain/schemas';
 import {useTickAll} from '../../hooks/useTickAll';
 import {sizes, spacing} from '../../theme';
+import {joinDetails} from './joinDetails';
 
 function ProgressMeter({name, done, total}) {
   const {t} = useTranslation();
@@ -67,6 +69,7 @@ function TickAllControl({job}) {
 
 export function JobSummary({job}) {
   const {t} = useTranslation();
+  const {hasLargeText} = useLayout();
   const {photoPairs, checklistItems, rooms, issues} = job;
   const missingCount = getMissingPhotoCount(photoPairs);
   const counts = [
@@ -77,7 +80,7 @@ export function JobSummary({job}) {
   return (
     <Card testID="job-summary" style={styles.card}>
       <View style={styles.row}>
-        <AppText variant="bodyStrong" style={styles.title}>
+        <AppText variant="bodyStrong" style={styles.fill}>
           {job.title}
         </AppText>
         <StatusChip status={job.status} />
@@ -99,8 +102,8 @@ export function JobSummary({job}) {
           />
         </View>
       )}
-      <View style={styles.row}>
-        <View style={styles.counts}>
+      <View style={hasLargeText ? styles.stack : styles.row}>
+        <View style={[styles.counts, !hasLargeText && styles.fill]}>
           {missingCount > 0 && (
             <Chip
               tone="alert"
@@ -108,7 +111,7 @@ export function JobSummary({job}) {
             />
           )}
           <AppText variant="detail" color="textMuted">
-            {counts.join(' · ')}
+            {joinDetails(counts)}
           </AppText>
         </View>
         {checklistItems.length > 0 && <TickAllControl job={job} />}
@@ -120,8 +123,14 @@ export function JobSummary({job}) {
 const styles = StyleSheet.create({
   card: {gap: spacing.md, padding: spacing.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  title: {flex: 1, minWidth: 0},
-  meters: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  stack: {gap: spacing.sm},
+  fill: {flex: 1, minWidth: 0},
+  meters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    rowGap: spacing.md,
+  },
   meter: {flexGrow: 1, gap: 6},
   meterText: {
     flexDirection: 'row',
@@ -130,7 +139,6 @@ const styles = StyleSheet.create({
   },
   allTicked: {minHeight: sizes.touchTarget},
   counts: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

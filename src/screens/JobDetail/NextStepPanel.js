@@ -8,7 +8,7 @@ import {ActionPanel} from '../../components/ActionPanel';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {useLayout} from '../../components/useLayout';
-import {getNextStep} from '../../domain/progress';
+import {countFilledSlots, getNextStep} from '../../domain/progress';
 
 /** Below this width, the two full labels do not fit side by side. */
 const FULL_LABEL_WIDTH = 360;
@@ -21,6 +21,10 @@ export function NextStepPanel({job, onAddRoom}) {
   const previewLabel = t('jobDetail.nextStep.preview');
   const openPreview = () =>
     navigation.navigate('ReportPreview', {jobId: job.id});
+  const openCamera = slot =>
+    navigation.navigate('Camera', {jobId: job.id, slot});
+  const hasSkippedBefore =
+    nextStep === 'before' && countFilledSlots(job.photoPairs, 'before') > 0;
 
   if (job.rooms.length === 0) {
     return (
@@ -42,6 +46,14 @@ export function NextStepPanel({job, onAddRoom}) {
   }
   return (
     <ActionPanel>
+      {hasSkippedBefore && (
+        <Button
+          variant="text"
+          isCompact
+          label={t('jobDetail.skipToAfter')}
+          onPress={() => openCamera('after')}
+        />
+      )}
       <ButtonRow>
         <Button
           variant="secondary"
@@ -56,9 +68,7 @@ export function NextStepPanel({job, onAddRoom}) {
         <Button
           icon={Camera}
           label={t(`jobDetail.nextStep.${nextStep}`)}
-          onPress={() =>
-            navigation.navigate('Camera', {jobId: job.id, slot: nextStep})
-          }
+          onPress={() => openCamera(nextStep)}
         />
       </ButtonRow>
     </ActionPanel>

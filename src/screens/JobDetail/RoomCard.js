@@ -9,12 +9,8 @@ import {Touchable} from '../../components/Touchable';
 import {useLayout} from '../../components/useLayout';
 import {PHOTO_SLOTS} from '../../domain/schemas';
 import {spacing} from '../../theme';
+import {joinDetails} from './joinDetails';
 import {SlotThumbnail} from './SlotThumbnail';
-
-/** A line may break between the details, but not inside one. */
-function joinDetails(details) {
-  return details.map(text => text.replaceAll(' ', '\u00A0')).join(' · ');
-}
 
 /** Takes one result of `getRoomSummaries` as its props, so it renders only when its room changes. */
 export const RoomCard = memo(function RoomCard({

@@ -30,6 +30,7 @@ import {colors} from '../../theme';
 import {ZoomablePhoto} from './ZoomablePhoto';
 
 const VERSIONS = ['annotated', 'original'];
+const MAX_CAPTION_FONT_SCALE = 1.3;
 
 function PhotoArea({uri, label, size, isUnreadable}) {
   const {t} = useTranslation();
@@ -95,7 +96,11 @@ export function PhotoViewerScreen({navigation, route}) {
   const controls = (
     <>
       {captureText && (
-        <AppText variant="detail" color="textMuted" align="center">
+        <AppText
+          variant="detail"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
           {captureText}
         </AppText>
       )}
@@ -122,7 +127,6 @@ export function PhotoViewerScreen({navigation, route}) {
           <Button
             icon={Pencil}
             label={t('photoViewer.annotate')}
-
             onPress={annotate}
           />
         )}

@@ -25,7 +25,7 @@ function NoteGroup({category, notes, onSelect}) {
       </AppText>
       {notes.map(({id, text}) => (
         <Card key={id} onPress={() => onSelect(text)} style={styles.note}>
-          <AppText numberOfLines={4} style={styles.noteText}>
+          <AppText numberOfLines={8} style={styles.noteText}>
             {text}
           </AppText>
           <Icon icon={Plus} color="accent" />
