@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const nodeBabelOptions = require('./scripts/nodeBabelOptions');
 
 const REACT_NATIVE_TESTS =
@@ -23,7 +25,9 @@ const nodeProject = {
 };
 
 module.exports = {
-  testTimeout: 60000,
+  // Jest's default, one less than the core count, would run serially on two cores.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  testTimeout: 120000,
   projects: [
     {
       ...nodeProject,

@@ -13,6 +13,23 @@ const MACOS_EXECUTABLES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+const DISABLED_FEATURES = [
+  // The address bar's popups load in a renderer of their own for each new page,
+  // which costs about as much as launching the app.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, so it repeats the entries that matter here.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 /** Returns the executable's path, or throws an error that says what to install. */
 export function findChromium({CHROMIUM_PATH, PATH = ''} = process.env) {
   const executablesOnPath = PATH.split(path.delimiter).flatMap(directory =>
@@ -36,7 +53,10 @@ export function launchChromium() {
   const executablePath = findChromium();
   return require('playwright-core').chromium.launch({
     executablePath,
-    // Phones do not hint glyphs; hinting changes text widths.
-    args: ['--font-render-hinting=none'],
+    args: [
+      // Phones do not hint glyphs; hinting changes text widths.
+      '--font-render-hinting=none',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    ],
   });
 }

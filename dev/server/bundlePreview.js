@@ -37,7 +37,7 @@ const workletsPlugin = {
 
 const EXTENSIONS = ['.tsx', '.ts', '.jsx', '.js'];
 
-const getBuildOptions = bundleDirectory => ({
+const getBuildOptions = (bundleDirectory, {isProduction = false} = {}) => ({
   absWorkingDir: PROJECT_DIRECTORY,
   entryPoints: {
     app: 'dev/preview/index.js',
@@ -57,16 +57,19 @@ const getBuildOptions = bundleDirectory => ({
   ],
   define: {
     global: 'globalThis',
-    __DEV__: 'true',
-    'process.env.NODE_ENV': '"development"',
+    __DEV__: String(!isProduction),
+    'process.env.NODE_ENV': isProduction ? '"production"' : '"development"',
     'process.env': '{}',
   },
   plugins: [workletsPlugin],
 });
 
-/** Writes app.js and panel.js to `bundleDirectory`. */
-export const buildBundle = bundleDirectory =>
-  esbuild.build(getBuildOptions(bundleDirectory));
+/**
+ * Writes app.js and panel.js to `bundleDirectory`.
+ * @param {boolean} [options.isProduction] Omits the libraries' development checks.
+ */
+export const buildBundle = (bundleDirectory, options) =>
+  esbuild.build(getBuildOptions(bundleDirectory, options));
 
 /** Resolves to an incremental bundler with `rebuild()` and `dispose()`. */
 export const createBundler = bundleDirectory =>
