@@ -94,6 +94,8 @@ module.exports = [
     rules: {
       ...restrictImports(['dev', 'services']),
       'no-console': 'error',
+      // It would reach the undeclared globals, such as `fetch`.
+      'no-restricted-globals': ['error', 'globalThis'],
       'no-restricted-properties': ['error', ...PROPERTIES_MISSING_FROM_HERMES],
       'react/jsx-no-literals': 'error',
     },
