@@ -1,6 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
 
+import {commitChanges} from '../../src/actions/commitChanges';
 import {STORE_TIMEOUT_MS} from '../../src/actions/storeTimeout';
 import {PurchaseOffer} from '../../src/screens/Unlock/PurchaseOffer';
 import {createGatedLibrary} from '../support/purchases';
@@ -27,6 +28,15 @@ async function pressButton(name) {
 
 const delayLookup = ({faults}) =>
   faults.setDelay('billing.getProduct', 2 * STORE_TIMEOUT_MS);
+
+test('shows the count of free reports during a trial too', async () => {
+  const entitlement = {legacyTrialEndsAt: '2999-01-01T00:00:00.000Z'};
+
+  await renderOffer(({dispatch}) => dispatch(commitChanges({entitlement})));
+
+  expect(screen.getByText(/^Trial active until/)).toBeOnTheScreen();
+  expect(screen.getByText('3 of 3 free reports used')).toBeOnTheScreen();
+});
 
 test('shows the offline message when the price times out', async () => {
   await renderOffer(delayLookup);

@@ -11,6 +11,10 @@ export function useSendAccess() {
   const entitlement = useSelector(selectEntitlement);
   const {freeSendsUsed, legacyTrialEndsAt} = entitlement;
   const access = getSendAccess(entitlement, new Date());
+  const freeSendsSummary = t('unlock.freeReportsUsed', {
+    used: freeSendsUsed,
+    limit: FREE_SEND_LIMIT,
+  });
 
   function getSummary() {
     if (access === 'unlocked') {
@@ -20,11 +24,8 @@ export function useSendAccess() {
       const date = formatDate(legacyTrialEndsAt, 'long');
       return t('unlock.trialActive', {date});
     }
-    return t('unlock.freeReportsUsed', {
-      used: freeSendsUsed,
-      limit: FREE_SEND_LIMIT,
-    });
+    return freeSendsSummary;
   }
 
-  return {access, summary: getSummary(), freeSendsUsed};
+  return {access, summary: getSummary(), freeSendsUsed, freeSendsSummary};
 }

@@ -1,38 +1,42 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {IconTile} from '../../components/IconTile';
+import {ListRow} from '../../components/ListRow';
 import {StepBar} from '../../components/StepBar';
 import {FREE_SEND_LIMIT} from '../../domain/entitlement';
 import {useSendAccess} from '../../hooks/useSendAccess';
 import {spacing} from '../../theme';
 
-const UNLIMITED_ROWS = {
-  unlocked: {icon: BadgeCheck, tone: 'accent', key: 'unlock.unlockedDetail'},
-  trial: {icon: CalendarClock, tone: 'info', key: 'unlock.trialDetail'},
-};
-
 /** States what covers the next report: the purchase, the trial or the free reports. */
 export function AccessCard() {
   const {t} = useTranslation();
-  const {access, summary, freeSendsUsed} = useSendAccess();
+  const {access, summary, freeSendsUsed, freeSendsSummary} = useSendAccess();
 
-  if (access in UNLIMITED_ROWS) {
-    const {icon, tone, key} = UNLIMITED_ROWS[access];
+  if (access === 'unlocked') {
     return (
-      <Card style={styles.row}>
-        <IconTile icon={icon} tone={tone} />
-        <View style={styles.text}>
-          <AppText variant="bodyStrong">{summary}</AppText>
-          <AppText variant="detail" color="textMuted">
-            {t(key)}
-          </AppText>
-        </View>
-      </Card>
+      <ListRow
+        icon={BadgeCheck}
+        tone="accent"
+        title={summary}
+        subtitle={t('unlock.unlockedDetail')}
+      />
+    );
+  }
+  if (access === 'trial') {
+    return (
+      <ListRow
+        icon={CalendarClock}
+        tone="info"
+        title={summary}
+        subtitle={t('unlock.trialDetail')}>
+        <AppText variant="detail" color="textMuted">
+          {freeSendsSummary}
+        </AppText>
+      </ListRow>
     );
   }
   const steps = Array.from({length: FREE_SEND_LIMIT}, (_, index) =>
@@ -47,12 +51,5 @@ export function AccessCard() {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
-  text: {flex: 1},
   card: {gap: spacing.md},
 });
