@@ -1,5 +1,5 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -28,7 +28,7 @@ export function LogoButtons({logo}) {
         {hasLogo && (
           <IconButton
             isFilled
-            icon={Trash2}
+            icon={Trash}
             color="dangerText"
             label={t('businessProfile.logo.remove')}
             onPress={logo.removeLogo}

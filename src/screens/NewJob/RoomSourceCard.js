@@ -1,6 +1,10 @@
+import BedDouble from 'lucide-react-native/icons/bed-double';
 import Copy from 'lucide-react-native/icons/copy';
 import House from 'lucide-react-native/icons/house';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LayoutList from 'lucide-react-native/icons/layout-list';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import SprayCan from 'lucide-react-native/icons/spray-can';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import {useTranslation} from 'react-i18next';
 
@@ -9,6 +13,14 @@ import {countChecklistItems} from '../../domain/templates';
 import {formatDayHeading} from '../../utils/dates';
 
 const NAMED_ROOM_COUNT = 2;
+
+/** By the last part of a starter template's identifier. */
+const STARTER_TEMPLATE_ICONS = new Map([
+  ['regularClean', Sparkles],
+  ['deepClean', SprayCan],
+  ['endOfTenancy', KeyRound],
+  ['holidayLetTurnover', BedDouble],
+]);
 
 function listRoomNames(rooms, t) {
   const names = rooms
@@ -19,7 +31,7 @@ function listRoomNames(rooms, t) {
   return count > 0 ? t('newJob.rooms.namesAndMore', {names, count}) : names;
 }
 
-function describeSource({type, visitDate, structure: {title, rooms}}, t) {
+function describeSource({key, type, visitDate, structure: {title, rooms}}, t) {
   const roomCount = t('common.roomCount', {count: rooms.length});
   switch (type) {
     case 'previousJob':
@@ -37,7 +49,9 @@ function describeSource({type, visitDate, structure: {title, rooms}}, t) {
     case 'template': {
       const count = countChecklistItems({rooms});
       const itemCount = t('templates.itemCount', {count});
-      return {icon: Sparkles, title, subtitle: `${roomCount} · ${itemCount}`};
+      const icon =
+        STARTER_TEMPLATE_ICONS.get(key.split('-').at(-1)) ?? LayoutList;
+      return {icon, title, subtitle: `${roomCount} · ${itemCount}`};
     }
     default:
       return {
