@@ -42,6 +42,17 @@ test('adds a client and a property, then starts a job there', async () => {
   expect(properties[job.propertyId].label).toBe('Main house');
 });
 
+test('starts a new client from a search that found nothing', async () => {
+  const {page, navigate} = await launchApp({seed: seedSampleLibrary});
+  await navigate('Clients');
+  await fillField(page, 'Search clients', 'Castle View');
+
+  await pressButton(page, 'New client');
+
+  const nameField = page.getByRole('textbox', {name: 'Name'});
+  expect(await nameField.inputValue()).toBe('Castle View');
+});
+
 test('shows an edited name in the client list', async () => {
   const {page} = await openClient('Elm House');
 

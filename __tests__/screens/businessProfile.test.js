@@ -8,6 +8,7 @@ import {BusinessProfileScreen} from '../../src/screens/BusinessProfile/BusinessP
 import {
   BlankScreen,
   press,
+  pressWithoutFlush,
   renderScreens,
   typeText,
 } from '../support/renderScreens';
@@ -73,7 +74,7 @@ test('explains why a picked file cannot be the logo', async () => {
   const {services} = await renderProfile();
   services.photoPicker.setNextResult({paths: [__filename]});
 
-  await press('Replace logo');
+  pressWithoutFlush('Replace logo');
 
   expect(
     await screen.findByText(/can’t be read as an image/),
@@ -85,11 +86,11 @@ test('keeps the form when the logo cannot be stored', async () => {
   services.photoPicker.setNextResult({paths: [await getSampleLogoPath()]});
   await typeText('Company name', 'Sample Sparkle');
   await press('Remove logo');
-  await press('Add logo');
+  pressWithoutFlush('Add logo');
   await screen.findByText('Replace logo');
   services.faults.failOnce('fileSystem.moveFile', new Error('EIO'));
 
-  await press('Save');
+  pressWithoutFlush('Save');
 
   expect(await screen.findByText(/^That didn’t work/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Company name')).toHaveDisplayValue(

@@ -7,6 +7,7 @@ import {NewJobScreen} from '../../src/screens/NewJob/NewJobScreen';
 import {
   BlankScreen,
   press,
+  pressWithoutFlush,
   renderScreens,
   typeText,
 } from '../support/renderScreens';
@@ -30,7 +31,7 @@ const listRouteNames = ({navigation}) =>
 
 /** Resolves to the created job. */
 async function startJob(app) {
-  await press('Start Before photos');
+  pressWithoutFlush('Start Before photos');
   await waitFor(() => expect(listRouteNames(app)).toContain('Camera'));
   return app.store.getState().jobs[
     app.navigation.getCurrentRoute().params.jobId
@@ -134,7 +135,7 @@ test('asks at once for the property of a client who has none', async () => {
   await press('New client');
   await typeText('Name', 'Castle View');
 
-  await press('Save');
+  pressWithoutFlush('Save');
 
   expect(await screen.findByLabelText('Property name')).toBeOnTheScreen();
 });

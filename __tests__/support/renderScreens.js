@@ -24,6 +24,10 @@ global.requestAnimationFrame = callback =>
 /** Stands in for a screen that a test only navigates to. */
 export const BlankScreen = () => null;
 
+/** For a press that starts file I/O, whose updates a `findBy` query or `waitFor` must await. */
+export const pressWithoutFlush = name =>
+  fireEvent.press(screen.getByRole('button', {name}));
+
 /** Does not wait for the handler's promise, which a sheet keeps pending until it closes. */
 export const press = (name, role = 'button') =>
   act(async () => {
