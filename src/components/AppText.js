@@ -15,7 +15,9 @@ export function AppText({
 }) {
   return (
     <Text
-      maxFontSizeMultiplier={sizes.maxFontScale}
+      maxFontSizeMultiplier={
+        variant === 'display' ? sizes.maxHeadingFontScale : sizes.maxFontScale
+      }
       style={[
         typography[variant],
         {color: colors[color], textAlign: align},

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, radius, sizes} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
+import {useLayout} from './useLayout';
 
 function getInitials(name) {
   return name
@@ -15,8 +16,12 @@ function getInitials(name) {
     .toUpperCase();
 }
 
-/** A decorative circle with the initials of `name`. */
+/** A decorative circle with the initials of `name`. Large text needs its space. */
 export function Avatar({name}) {
+  const {hasLargeText} = useLayout();
+  if (hasLargeText) {
+    return null;
+  }
   const initials = getInitials(name);
   return (
     <View aria-hidden style={styles.circle}>

@@ -9,9 +9,10 @@ import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Touchable} from './Touchable';
+import {useLayout} from './useLayout';
 
 /**
- * An inline notice.
+ * An inline notice. In large text its action is below the message.
  * @param {keyof typeof tones} props.tone
  * @param {{label: string, onPress: Function}} [props.action]
  */
@@ -26,26 +27,39 @@ export function Banner({
   const {t} = useTranslation();
   const {color, background} = tones[tone];
   const isProblem = tone === 'warning' || tone === 'danger';
+  const {hasLargeText} = useLayout();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.banner, {backgroundColor: colors[background]}, style]}>
-      <Icon
-        icon={icon ?? (isProblem ? TriangleAlert : Info)}
-        color={color}
-        size={18}
-      />
-      <AppText variant="detail" color={color} style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="label" color={color} align="right">
-            {action.label}
-          </AppText>
-        </Touchable>
+      {!hasLargeText && (
+        <Icon
+          icon={icon ?? (isProblem ? TriangleAlert : Info)}
+          color={color}
+          size={18}
+        />
       )}
+      <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
+        <AppText
+          variant="detail"
+          color={color}
+          style={[styles.message, !hasLargeText && styles.inlineMessage]}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            onPress={() => action.onPress()}
+            style={[styles.action, !hasLargeText && styles.inlineAction]}>
+            <AppText
+              variant="label"
+              color={color}
+              align={hasLargeText ? 'left' : 'right'}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
       {onDismiss && (
         <IconButton
           icon={X}
@@ -68,7 +82,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.card,
   },
-  message: {flex: 1, minWidth: 0, paddingVertical: spacing.md},
-  action: {justifyContent: 'center', maxWidth: '40%'},
+  content: {flex: 1, minWidth: 0},
+  inlineContent: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  message: {paddingVertical: spacing.md},
+  inlineMessage: {flex: 1, minWidth: 0},
+  action: {justifyContent: 'center'},
+  inlineAction: {maxWidth: '45%'},
   dismiss: {marginHorizontal: -spacing.md},
 });

@@ -10,10 +10,10 @@ import {useLayout} from './useLayout';
  * @param props.children Actions, when the screen's `ActionPanel` has none.
  */
 export function EmptyState({icon, tone, title, message, children}) {
-  const {isShort} = useLayout();
+  const {isShort, hasLargeText} = useLayout();
   return (
     <View style={styles.container}>
-      {!isShort && <Illustration icon={icon} tone={tone} />}
+      {!isShort && !hasLargeText && <Illustration icon={icon} tone={tone} />}
       <AppText
         role="heading"
         variant="title"

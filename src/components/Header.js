@@ -8,8 +8,6 @@ import {sizes, spacing} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
-const MAX_TITLE_FONT_SCALE = 1.5;
-
 /**
  * @param {boolean} props.isModal Shows Close instead of Back.
  * @param props.children Controls at the trailing edge.
@@ -20,7 +18,7 @@ export function Header({title, subtitle, isModal = false, onBack, children}) {
   const textProps = {
     align: 'center',
     numberOfLines: 1,
-    maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE,
+    maxFontSizeMultiplier: sizes.maxHeadingFontScale,
   };
   return (
     <View style={styles.header}>

@@ -2,10 +2,15 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, radius, sizes, tones} from '../theme';
 import {Icon} from './Icon';
+import {useLayout} from './useLayout';
 
-/** An icon on a rounded square that leads a row. */
+/** An icon on a rounded square that leads a row. Large text needs its space. */
 export function IconTile({icon, tone = 'neutral'}) {
   const {color, background} = tones[tone];
+  const {hasLargeText} = useLayout();
+  if (hasLargeText) {
+    return null;
+  }
   return (
     <View style={[styles.tile, {backgroundColor: colors[background]}]}>
       <Icon

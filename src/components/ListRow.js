@@ -6,6 +6,7 @@ import {AppText} from './AppText';
 import {Card} from './Card';
 import {Icon} from './Icon';
 import {IconTile} from './IconTile';
+import {useLayout} from './useLayout';
 
 /**
  * A card with a title and a subtitle.
@@ -24,15 +25,20 @@ export function ListRow({
   children,
   ...cardProps
 }) {
+  const {hasLargeText} = useLayout();
+  const maxLineCount = hasLargeText ? 4 : 2;
   return (
     <Card onPress={onPress} style={[styles.row, style]} {...cardProps}>
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={maxLineCount}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="detail" color="textMuted" numberOfLines={2}>
+          <AppText
+            variant="detail"
+            color="textMuted"
+            numberOfLines={maxLineCount}>
             {subtitle}
           </AppText>
         )}

@@ -25,8 +25,10 @@ export function SectionHeader({title, action, style}) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
     minHeight: sizes.touchTarget,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

@@ -3,11 +3,16 @@ import {StyleSheet, View} from 'react-native';
 import {colors, radius, spacing} from '../theme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
+import {useLayout} from './useLayout';
 
 /** @param {{value: string, label: string}[]} props.options */
 export function SegmentedControl({label, options, value, onChange, style}) {
+  const {hasLargeText} = useLayout();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, hasLargeText && styles.wrappingTrack, style]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -38,6 +43,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
+  wrappingTrack: {flexWrap: 'wrap'},
   segment: {flexGrow: 1, flexShrink: 1, padding: spacing.xs},
   thumb: {
     flexGrow: 1,

@@ -5,7 +5,6 @@ import {spacing} from '../theme';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {IconButton} from './IconButton';
-import {useLayout} from './useLayout';
 
 /** A card that shows a record in full, with a button that edits it. */
 export function SummaryCard({
@@ -16,11 +15,10 @@ export function SummaryCard({
   style,
   children,
 }) {
-  const {hasLargeText} = useLayout();
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.titleRow}>
-        {!hasLargeText && leading}
+        {leading}
         <AppText
           role="heading"
           variant="title"

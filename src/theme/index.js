@@ -87,6 +87,7 @@ export const sizes = {
   wideBreakpoint: 600,
   readableWidth: 640,
   maxFontScale: 2,
+  maxHeadingFontScale: 1.5,
 };
 
 /** Foreground and background tokens of chips, banners and icon tiles. */

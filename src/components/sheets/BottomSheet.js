@@ -16,7 +16,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {colors, radius, readableColumn, spacing} from '../../theme';
+import {colors, radius, readableColumn, sizes, spacing} from '../../theme';
 import {AppText} from '../AppText';
 import {IconButton} from '../IconButton';
 import {useAndroidBack} from '../useAndroidBack';
@@ -85,6 +85,7 @@ export function BottomSheet({title, onDismiss, footer, children}) {
             variant="title"
             color="textStrong"
             numberOfLines={3}
+            maxFontSizeMultiplier={sizes.maxHeadingFontScale}
             style={styles.title}>
             {title}
           </AppText>

@@ -26,7 +26,7 @@ const MIN_INLINE_ICON_WIDTH = 360;
 export function HomeListHeader() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {width} = useLayout();
+  const {width, hasLargeText} = useLayout();
   return (
     <View style={styles.header}>
       <ButtonRow>
@@ -36,7 +36,8 @@ export function HomeListHeader() {
             onPress={() => navigation.navigate(routeName)}
             style={[
               styles.shortcut,
-              width >= MIN_INLINE_ICON_WIDTH && styles.inlineShortcut,
+              (width >= MIN_INLINE_ICON_WIDTH || hasLargeText) &&
+                styles.inlineShortcut,
             ]}>
             <Icon icon={icon} color="accent" size={18} />
             <AppText variant="label">{t(labelKey)}</AppText>

@@ -14,6 +14,7 @@ import {GroupedList} from '../../components/GroupedList';
 import {NoSearchResults} from '../../components/NoSearchResults';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {SearchField} from '../../components/SearchField';
+import {useLayout} from '../../components/useLayout';
 import {getClientSearchTexts} from '../../domain/clients';
 import {useClientForms} from '../../hooks/useClientForms';
 import {useSearch} from '../../hooks/useSearch';
@@ -33,6 +34,7 @@ export function ClientStep({selectedId, onSelect}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {openClientForm} = useClientForms();
+  const {hasLargeText} = useLayout();
   const clients = useSelector(selectClientsByName);
   const latestJobs = useSelector(selectLatestJobByClient);
   const {query, setQuery, results} = useSearch(clients, getClientSearchTexts);
@@ -77,8 +79,8 @@ export function ClientStep({selectedId, onSelect}) {
       ) : (
         <View style={styles.column}>
           <View style={styles.top}>
-            {/* While typing, the keyboard leaves no room for the heading. */}
-            {query === '' && heading}
+            {/* The heading does not scroll, so it yields to the keyboard and to large text. */}
+            {query === '' && !hasLargeText && heading}
             <SearchField
               label={t('clients.search')}
               value={query}
