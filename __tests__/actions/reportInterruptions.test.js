@@ -12,22 +12,19 @@ import {
 const UNSENT = {
   reportCount: 0,
   freeSendsUsed: 0,
-  nextReportNumber: 1,
   status: 'draft',
 };
 const SENT = {
   reportCount: 1,
   freeSendsUsed: 1,
-  nextReportNumber: 2,
   status: 'sent',
 };
 
 function summarizeSend({store, getJob}) {
-  const {reports, entitlement, appSettings} = store.getState();
+  const {reports, entitlement} = store.getState();
   return {
     reportCount: Object.keys(reports).length,
     freeSendsUsed: entitlement.freeSendsUsed,
-    nextReportNumber: appSettings.nextReportNumber,
     status: getJob().status,
   };
 }

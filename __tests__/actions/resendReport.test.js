@@ -3,7 +3,7 @@ import {deleteJob} from '../../src/actions/jobs';
 import {
   deleteReport,
   shareStoredReport,
-} from '../../src/actions/reports/shareReport';
+} from '../../src/actions/reports/storedReports';
 import {expectFilesToMatchRecords} from '../support/photoLibrary';
 import {createReportLibrary} from '../support/reportLibrary';
 
@@ -66,6 +66,7 @@ describe('sending a sent job again', () => {
     photo: library => library.pickPhoto(),
     client: ({store, clientId}) =>
       store.dispatch(saveClient({id: clientId, name: 'Elm House'})),
+    logo: ({commit}) => commit({businessProfile: {logoUri: 'photos/logo.png'}}),
     profile: ({commit}) =>
       commit({businessProfile: {companyName: 'Sample Cleaning Co.'}}),
   };

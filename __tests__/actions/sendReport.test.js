@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 
 import {deleteJob, editJob} from '../../src/actions/jobs';
-import {deleteReport} from '../../src/actions/reports/shareReport';
+import {selectNextReportNumber} from '../../src/actions/reports/reportSelectors';
+import {deleteReport} from '../../src/actions/reports/storedReports';
 import {deleteRoom, setRoomNote} from '../../src/domain/rooms';
 import {createReportLibrary, runDuringMail} from '../support/reportLibrary';
 
@@ -108,15 +109,17 @@ describe('a send that does not complete', () => {
   };
 
   test.each(Object.keys(INTERRUPTIONS))(
-    'changes nothing and keeps no PDF after %s',
+    'records nothing and keeps no PDF after %s',
     async name => {
       const library = await createReportLibrary();
-      const initialState = library.store.getState();
+      const {jobs, reports, entitlement} = library.store.getState();
       INTERRUPTIONS[name](library.services);
 
       await library.send().catch(() => {});
 
-      expect(library.store.getState()).toBe(initialState);
+      expect(library.store.getState()).toEqual(
+        expect.objectContaining({jobs, reports, entitlement}),
+      );
       expect(library.listFiles('.pdf')).toEqual([]);
     },
   );
@@ -184,6 +187,27 @@ describe('the report number', () => {
     expect(library.pdfRequests[0].html).toContain('Report 0042');
   });
 
+  test('is not used again after a cancel, since a saved draft can still be sent', async () => {
+    const library = await createReportLibrary();
+    library.services.shareService.setNextOutcome('cancelled');
+    await library.send();
+
+    expect((await library.send()).report.reportNumber).toBe(2);
+  });
+
+  test('is not used again after the app ends with the composer open', async () => {
+    const library = await createReportLibrary();
+    await new Promise(resolve => {
+      library.services.shareService.composeMail = () =>
+        new Promise(() => resolve());
+      library.send();
+    });
+
+    const {store} = await library.restart();
+
+    expect(selectNextReportNumber(store.getState())).toBe(2);
+  });
+
   test('is not used again after its report is deleted', async () => {
     const library = await createReportLibrary();
     await library.store.dispatch(
@@ -203,6 +227,15 @@ describe('a change while the composer is open', () => {
 
     expect(library.getJob().status).toBe('ready');
     expect(library.getJob().rooms[0].note).toBe('New');
+  });
+
+  test('leaves a job ready when a photo was replaced by one with the same caption', async () => {
+    const library = await createReportLibrary();
+    runDuringMail(library.services, () => library.pickPhoto());
+
+    await library.send();
+
+    expect(library.getJob().status).toBe('ready');
   });
 
   test('leaves a job sent when only a shot was resized', async () => {

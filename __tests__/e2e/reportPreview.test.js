@@ -86,6 +86,33 @@ test('a failed preview leaves a draft as it is until a retry succeeds', async ()
   await waitForPreview(page);
 });
 
+test('a send is cancelled when another screen opens over the preview', async () => {
+  const app = await launchApp({seed: seedSampleLibrary});
+  const {page, services} = app;
+  await openPreview(app, app.seeded.jobs.ready);
+  jest
+    .spyOn(services.pdfGenerator, 'generatePdf')
+    .mockReturnValue(new Promise(() => {}));
+  await getButton(page, 'Send to client').click();
+  await page.getByText('Creating the PDF').waitFor();
+
+  await app.navigate('Settings');
+
+  await page.getByText('Creating the PDF').waitFor({state: 'detached'});
+  expect(services.shareService.getRequests()).toEqual([]);
+});
+
+test('with large text the format controls open from the header', async () => {
+  const app = await launchApp({seed: seedSampleLibrary, textScale: 2});
+  await openPreview(app, app.seeded.jobs.ready);
+  const largePhotoOption = app.page.getByRole('radio', {name: 'Large photo'});
+  expect(await largePhotoOption.count()).toBe(0);
+
+  await getButton(app.page, 'Paper size and layout').click();
+
+  await largePhotoOption.waitFor();
+});
+
 test('leaving the preview removes its temporary files', async () => {
   const app = await launchApp({seed: seedSampleLibrary});
   const listTemporaryDirectories = () =>

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {LAYOUTS} from '../../src/domain/schemas';
 import {buildReportContent} from '../../src/report/content';
+import {getContentArea} from '../../src/report/geometry';
 import {wrapText} from '../../src/report/measureText';
 import {renderReport} from '../../src/report/renderReport';
 import {buildRecords, recordsArbitrary, sizedImages} from './arbitraryReport';
@@ -86,6 +87,36 @@ describe('the cover', () => {
     const [cover] = renderPages({rooms}, 'largePhoto');
 
     expect(getText(cover)).toContain('1. Kitchen Page 2 2. Hall Page 3');
+  });
+});
+
+describe('portrait pairs side by side', () => {
+  const PORTRAIT_PAIR = {beforeUri: PORTRAIT, afterUri: PORTRAIT};
+  const checklist = Array(6).fill({text: 'Mop', done: true});
+  const createRoom = (name, pairCount) => ({
+    name,
+    checklist,
+    pairs: Array(pairCount).fill(PORTRAIT_PAIR),
+  });
+
+  test('shrink so that two rooms share a page', () => {
+    const pages = renderPages({
+      rooms: [createRoom('Kitchen', 1), createRoom('Hall', 1)],
+    });
+
+    expect(getText(pages[1])).toMatch(/1\. Kitchen.*2\. Hall/);
+  });
+
+  test('shrink so that two pairs share a page with their checklist', () => {
+    expect(renderPages({rooms: [createRoom('Kitchen', 2)]})).toHaveLength(2);
+  });
+
+  test('fill the width of a page that has space', () => {
+    const pages = renderPages({rooms: [createRoom('Kitchen', 1)]});
+
+    expect(pages[1]).toContain(
+      `class="pair" style="width:${getContentArea('A4').width}pt"`,
+    );
   });
 });
 

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {STORE_ACCOUNT_FILE_NAME} from '../fakes/createFakeBilling';
 import {createFakeServices} from '../fakes/createFakeServices';
-import {seedSampleLibrary} from '../sampleData/seedSampleLibrary';
+import {seedSentReports} from '../sampleData/seedSentReports';
 import {removeDirectory} from '../temporaryDirectory';
 import {PANEL_CONTROLS} from './panelControls';
 
@@ -64,7 +64,7 @@ export function createPanelSession(dataDirectory) {
       resetData,
       async loadSampleData() {
         resetData();
-        await seedSampleLibrary(services);
+        await seedSentReports(services);
       },
     },
   };

@@ -32,7 +32,6 @@ function createPhotoNumbering(job, unreadableUris) {
       photos.set(key, {
         number: photos.size + 1,
         uri: photo.displayedUri,
-        isAnnotated: Boolean(photo.annotatedUri),
         capturedAt: photo.metadata?.capturedAt ?? null,
         isFromLibrary: photo.metadata?.captureSource === 'library',
       });
@@ -130,11 +129,11 @@ export function countPhotos(content) {
 }
 
 /**
- * Leaves out the photos' URIs, which change when a shot is resized in the
- * background. Replacing a photo is an edit, which the job's status records.
+ * A photo's URI changes without an edit when a shot is resized, so the job's
+ * `updatedAt` stands in for it: replacing or annotating a photo changes that.
  */
-export function getContentHash(content) {
-  const json = JSON.stringify(content, (key, value) =>
+export function getContentHash(content, {updatedAt}) {
+  const json = JSON.stringify([updatedAt, content], (key, value) =>
     key === 'uri' ? undefined : value,
   );
   return (CRC32.str(json) >>> 0).toString(16).padStart(8, '0');

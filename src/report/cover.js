@@ -3,7 +3,7 @@ import {t} from '../languages/i18n';
 import {splitIntoBatches} from '../utils/collections';
 import {createCoverHeaderBlocks} from './blocks/coverHeader';
 import {CHIP_SIZE, layOutIssueChip} from './blocks/details';
-import {layOutCoverPair} from './blocks/photos';
+import {createCoverPairBlock} from './blocks/pairs';
 import {alignElements, layOutText, stackElements} from './blocks/text';
 import {
   countPhotos,
@@ -16,8 +16,6 @@ import {shortenText} from './measureText';
 import {getStackHeight} from './paginate';
 import {TEXT_STYLES} from './typography';
 
-const COVER_PAIR_HEIGHT = {min: 170, max: 256};
-const COVER_PAIR_GAP = 18;
 const TOTALS_PADDING = 12;
 const ISSUE_SUMMARY_LINE_COUNT = 2;
 const PAGE_NUMBER_WIDTH = 56;
@@ -105,13 +103,10 @@ export function buildCoverSections(content, context) {
   };
   const freeHeight =
     context.area.height -
-    COVER_PAIR_GAP -
     getStackHeight([...header, ...totals, issues.heading, ...issues.blocks]);
-  const {min, max} = COVER_PAIR_HEIGHT;
-  const pairHeight = Math.min(max, Math.max(min, Math.floor(freeHeight)));
   const pair = getCoverPair(content);
   const pairBlocks = pair
-    ? [{...layOutCoverPair(pair, pairHeight, context), gap: COVER_PAIR_GAP}]
+    ? [createCoverPairBlock(pair, freeHeight, context)]
     : [];
   return [{blocks: [...header, ...pairBlocks, ...totals]}, issues]
     .filter(section => section.blocks.length > 0)

@@ -27,6 +27,12 @@ export function fitInside(size, box) {
   return {width: size.width * scale, height: size.height * scale};
 }
 
+/** Returns the smallest size with the proportions of `size` that covers `box`. */
+export function fitOutside(size, box) {
+  const scale = Math.max(box.width / size.width, box.height / size.height);
+  return {width: size.width * scale, height: size.height * scale};
+}
+
 export function formatPoints(length) {
   return `${Number(length.toFixed(2))}pt`;
 }

@@ -5,6 +5,8 @@
  * @property {number} gap Space above, dropped at the top of a page.
  * @property {(height: number) => ?Block[]} [split] Returns a first part no
  *   higher than `height` and the rest, or null.
+ * @property {number} [maxGrowth] How much higher the block may become.
+ * @property {(growth: number) => Block} [grow] Returns the block at most `growth` higher.
  *
  * @typedef {object} Section
  * @property {Block[]} blocks At least one.
@@ -15,7 +17,7 @@
  */
 
 /** A section that would be split moves to the next page if it leaves at most this fraction empty. */
-const MAX_EMPTY_FRACTION = 0.6;
+const MAX_EMPTY_FRACTION = 0.45;
 
 /** Returns the height of `blocks` from the top of a page. */
 export function getStackHeight(blocks) {
@@ -81,4 +83,21 @@ export function paginate(sections, pageHeight) {
     placeSection(section, {pages, pageHeight});
   }
   return pages;
+}
+
+/** Shares the spare height of a page among the blocks that can grow. */
+export function fillPage(blocks, pageHeight) {
+  let spareHeight = Math.max(0, pageHeight - getStackHeight(blocks));
+  // What one block cannot use goes to the blocks after it.
+  const growableBlocks = blocks
+    .filter(block => block.maxGrowth > 0)
+    .sort((first, second) => first.maxGrowth - second.maxGrowth);
+  const grownBlocks = new Map();
+  growableBlocks.forEach((block, index) => {
+    const share = spareHeight / (growableBlocks.length - index);
+    const growth = Math.min(block.maxGrowth, share);
+    grownBlocks.set(block, block.grow(growth));
+    spareHeight -= growth;
+  });
+  return blocks.map(block => grownBlocks.get(block) ?? block);
 }

@@ -5,7 +5,7 @@ import {formatPoints, getContentArea, PAPER_SIZES} from './geometry';
 import {markup, toHtml, trustMarkup} from './markup';
 import {shortenText} from './measureText';
 import {formatReportName, getReportMessage} from './message';
-import {getStackHeight, paginate} from './paginate';
+import {fillPage, getStackHeight, paginate} from './paginate';
 import {buildRoomSections, formatRoomTitle} from './roomSections';
 import {getStyleSheet, SCREEN_GUTTER} from './styles';
 
@@ -88,7 +88,11 @@ export function renderReport(
   const pageCount = pages.length;
   const footerText = layOutFooterText(content, context);
   const body = pages.map((blocks, index) =>
-    renderPage(blocks, {footerText, pageNumber: index + 1, pageCount}),
+    renderPage(fillPage(blocks, context.area.height), {
+      footerText,
+      pageNumber: index + 1,
+      pageCount,
+    }),
   );
   const viewportWidth =
     Math.ceil(PAPER_SIZES[paper].width * PIXELS_PER_POINT) +

@@ -7,8 +7,11 @@ import {
   createNoteBlock,
   createRemarkBlock,
 } from './blocks/details';
-import {createLargePhotoBlock, createSideBySideBlock} from './blocks/photos';
+import {createLargePhotoBlock, createSideBySideBlock} from './blocks/pairs';
 import {layOutText, stackElements} from './blocks/text';
+
+/** With portrait photos, a page then holds two rooms of one pair, or two pairs of one room. */
+const MIN_PAIR_HEIGHT = {onlyPair: 195, severalPairs: 240};
 
 export function formatRoomTitle({number, name}) {
   return `${number}. ${name}`;
@@ -55,8 +58,10 @@ const hasBlocks = section => section.blocks.length > 0;
 
 function buildSideBySideSections(content, context) {
   const roomSections = content.rooms.map(room => {
+    const minHeight =
+      MIN_PAIR_HEIGHT[room.pairs.length === 1 ? 'onlyPair' : 'severalPairs'];
     const photoBlocks = room.pairs.map(pair =>
-      createSideBySideBlock(pair, context),
+      createSideBySideBlock(pair, minHeight, context),
     );
     return createRoomSection(room, photoBlocks, context);
   });

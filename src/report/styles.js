@@ -47,6 +47,7 @@ img{display:block}
 .ruled{padding-bottom:6pt;border-bottom:1.5pt solid ${accent}}
 .frame{position:relative;display:flex;align-items:center;justify-content:center;overflow:hidden;border-radius:8pt;background:${mat}}
 .frame img{position:absolute}
+.pair{margin:0 auto}
 .half-page{display:flex;justify-content:center}
 .pill,.chip{display:block;border-radius:10pt;font-weight:700;line-height:${CHIP_SIZE.height}pt;white-space:nowrap}
 .pill{position:absolute;padding:0 9pt;border:.75pt solid ${white};line-height:18pt;color:${white};font-size:9.5pt;letter-spacing:.05em}

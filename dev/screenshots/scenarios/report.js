@@ -1,7 +1,9 @@
 import fs from 'node:fs';
 import {pressButton} from '../../automation/controls';
+import {seedLongTextLibrary} from '../../sampleData/seedLongTextLibrary';
 import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
 import {
+  addSentReport,
   seedReportHistory,
   seedSentReport,
 } from '../../sampleData/seedSentReports';
@@ -14,6 +16,11 @@ const seedWith = getChanges => async services => {
   await library.saveRecords(getChanges(library));
   return library;
 };
+
+async function seedLongTextReport(services) {
+  const library = await seedLongTextLibrary(services);
+  return {...library, report: await addSentReport(library, library.jobs[0])};
+}
 
 const navigateToPreview = ({navigate, seeded}, jobName = 'draft') =>
   navigate('ReportPreview', {jobId: seeded.jobs[jobName].id});
@@ -29,7 +36,12 @@ async function openViewer({navigate, page, seeded}) {
 }
 
 const previewScenarios = [
-  {name: 'report-preview', run: app => openPreview(app, 'sent')},
+  {name: 'report-preview', run: app => openPreview(app, 'ready')},
+  {
+    name: 'report-preview-already-sent',
+    seed: seedSentReport,
+    run: app => openPreview(app, 'sent'),
+  },
   {name: 'report-preview-missing', run: openPreview},
   {
     name: 'report-preview-missing-menu',
@@ -118,6 +130,20 @@ const historyScenarios = [
     seed: seedReportHistory,
     run: ({navigate}) => navigate('ReportHistory'),
   },
+  {
+    name: 'report-history-no-match',
+    seed: seedReportHistory,
+    async run({navigate, page}) {
+      await navigate('ReportHistory');
+      await page.getByPlaceholder('Search reports').fill('Lighthouse');
+    },
+  },
+  {
+    name: 'report-history-long-text',
+    seed: seedLongTextReport,
+    run: ({navigate}) => navigate('ReportHistory'),
+  },
+  {name: 'report-viewer-long-text', seed: seedLongTextReport, run: openViewer},
   {name: 'report-viewer', seed: seedSentReport, run: openViewer},
   {
     name: 'report-viewer-delete',

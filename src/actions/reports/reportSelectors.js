@@ -51,7 +51,7 @@ export const selectReportSource = createSelector(
     }
     const records = {job, client, property, profile};
     const content = buildReportContent(records);
-    return {records, content, contentHash: getContentHash(content)};
+    return {records, content, contentHash: getContentHash(content, job)};
   },
 );
 

@@ -4,13 +4,13 @@ import {selectEntitlement} from '../../store/selectors';
 import {createId} from '../../utils/createId';
 import {UserError} from '../../utils/UserError';
 import {commitChanges} from '../commitChanges';
-import {resizeJobPhotos} from '../photoResizing';
+import {deliverReport} from './deliverReport';
 import {
   selectNextReportNumber,
   selectRepeatedReport,
   selectReportSource,
 } from './reportSelectors';
-import {deliverReport, hasStoredPdf} from './shareReport';
+import {hasStoredPdf} from './storedReports';
 import {writeReportPdf} from './writeReportPdf';
 
 /** Free space for the transaction that records a send. */
@@ -44,10 +44,7 @@ const storePdf =
 function getSendChanges(state, report) {
   const {freeSendsUsed} = selectEntitlement(state);
   const source = selectReportSource(state, report.jobId);
-  const changes = {
-    reports: {[report.id]: report},
-    appSettings: {nextReportNumber: report.reportNumber + 1},
-  };
+  const changes = {reports: {[report.id]: report}};
   if (report.countsTowardQuota) {
     changes.entitlement = {
       freeSendsUsed: Math.min(FREE_SEND_LIMIT, freeSendsUsed + 1),
@@ -86,6 +83,12 @@ const sendNewReport =
     let delivery;
     try {
       await assertSpaceToRecord(services.fileSystem);
+      // Used up first: the PDF may reach the client even if the app never learns of it.
+      await dispatch(
+        commitChanges({
+          appSettings: {nextReportNumber: draft.reportNumber + 1},
+        }),
+      );
       delivery = await dispatch(deliverReport(draft, options));
     } finally {
       if (delivery?.outcome !== 'completed') {
@@ -115,8 +118,8 @@ const resendReport = (storedReport, options) => async dispatch => {
 };
 
 /**
- * Sends a job's report, and on completion stores the Report, the count, the
- * next number and the job's status in one transaction.
+ * Sends a job's report, and on completion stores the Report, the count and
+ * the job's status in one transaction.
  * @param options `jobId`, and the options of `writeReportPdf` and `deliverReport`.
  * @returns {Promise<{outcome: 'completed' | 'cancelled' | 'gated' | 'busy', channel?, report?}>}
  */
@@ -126,8 +129,6 @@ export const sendReport = options => async (dispatch, getState) => {
   }
   sendingStores.add(getState);
   try {
-    // Resizing changes photo URIs, which `contentHash` covers.
-    await dispatch(resizeJobPhotos(options.jobId));
     const {client} = selectReportSource(getState(), options.jobId).records;
     const sendOptions = {...options, recipient: client.email};
     const repeatedReport = selectRepeatedReport(getState(), options);

@@ -52,6 +52,7 @@ export const reportPreview = {
   summary_one: '{{count}} page · about {{size}}',
   summary_other: '{{count}} pages · about {{size}}',
   pages: 'Report pages',
+  format: 'Paper size and layout',
   paper: 'Paper size',
   layout: 'Layout',
   preparing: 'Preparing your report',
@@ -99,7 +100,6 @@ export const reportPreview = {
     share: 'Report shared',
     message:
       'Report {{number}} for {{clientName}} is saved in your report history.',
-    freeCount: '{{usedCount}} of {{limit}} free reports used',
     home: 'Back to my jobs',
     view: 'View report',
   },

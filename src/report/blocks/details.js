@@ -2,7 +2,7 @@ import {t} from '../../languages/i18n';
 import {splitIntoBatches} from '../../utils/collections';
 import {fitInside, formatPoints} from '../geometry';
 import {markup} from '../markup';
-import {getFrameRatio, layOutFigure} from './photos';
+import {getFrameRatio, layOutFigure} from './figure';
 import {
   alignElements,
   createSplittableBlock,

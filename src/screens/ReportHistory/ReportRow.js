@@ -32,7 +32,7 @@ export function ReportRow({report, onPress}) {
       subtitle={clientName}
       onPress={onPress}
       style={styles.row}>
-      <AppText variant="detail" color="textMuted" numberOfLines={2}>
+      <AppText variant="detail" color="textMuted">
         {delivery}
       </AppText>
       <AppText variant="caption" color="textMuted" style={styles.details}>

@@ -21,8 +21,10 @@ export function PreviewLayout({controls, pages, actions}) {
   // The pages keep their position in the tree, so rotating does not reload them.
   return (
     <View style={[styles.fill, hasSidebar && styles.row]}>
-      {!hasSidebar && controlList}
-      <View style={styles.fill}>{pages}</View>
+      <View style={styles.fill}>
+        {!hasSidebar && controlList}
+        <View style={styles.fill}>{pages}</View>
+      </View>
       {hasSidebar ? (
         <View style={styles.sidebar}>
           {controlList}
@@ -39,7 +41,7 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   row: {flexDirection: 'row'},
   sidebar: {width: SIDEBAR_WIDTH},
-  topControls: {flexGrow: 0, maxHeight: '44%', marginBottom: spacing.sm},
+  topControls: {flexGrow: 0, maxHeight: '55%', marginBottom: spacing.sm},
   controls: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

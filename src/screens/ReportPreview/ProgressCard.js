@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
@@ -8,13 +8,15 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {colors, spacing} from '../../theme';
 
 /**
- * Covers the pages while the report is being made.
+ * Covers its parent while the report is being made.
  * @param {{doneCount: number, totalCount: number}} [props.progress] Without it, a spinner is shown.
  */
 export function ProgressCard({title, progress, onCancel}) {
   const {t} = useTranslation();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <ScrollView
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+      contentContainerStyle={styles.content}>
       <Card style={styles.card}>
         <View style={styles.titleRow}>
           {!progress && (
@@ -42,16 +44,17 @@ export function ProgressCard({title, progress, onCancel}) {
           onPress={onCancel}
         />
       </Card>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
+  overlay: {backgroundColor: colors.photoOverlay},
+  content: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.lg,
-    backgroundColor: colors.photoOverlay,
   },
   card: {gap: spacing.md, width: '100%', maxWidth: 320},
   titleRow: {flexDirection: 'row', justifyContent: 'center', gap: spacing.md},

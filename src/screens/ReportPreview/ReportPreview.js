@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -9,8 +10,11 @@ import {
   selectReportNumber,
 } from '../../actions/reports/reportSelectors';
 import {Header} from '../../components/Header';
+import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
+import {useLayout} from '../../components/useLayout';
 import {useFocusedSelector} from '../../hooks/useFocusedSelector';
+import {useRetainedRecord} from '../../hooks/useRetainedSelector';
 import {useServices} from '../../hooks/useServices';
 import {formatByteCount} from '../../utils/formatByteCount';
 import {getUserMessage} from '../../utils/UserError';
@@ -34,8 +38,13 @@ export function ReportPreview({source, format, onFormatChange, onRetry}) {
   const {HtmlView} = useServices();
   const imageCache = useImageCache();
   const options = {jobId: source.records.job.id, ...format};
-  const reportNumber = useFocusedSelector(state =>
+  const {send, cancel, phase} = useSendReport({...options, imageCache});
+  const currentNumber = useFocusedSelector(state =>
     selectReportNumber(state, options),
+  );
+  // The counter moves on during a send, while the pages keep their number.
+  const reportNumber = useRetainedRecord(
+    phase === 'idle' ? currentNumber : null,
   );
   const repeatedReport = useFocusedSelector(state =>
     selectRepeatedReport(state, options),
@@ -46,7 +55,9 @@ export function ReportPreview({source, format, onFormatChange, onRetry}) {
     reportNumber,
     ...format,
   });
-  const {send, cancel, phase} = useSendReport({...options, imageCache});
+  // With large text the format controls would leave no space for the pages.
+  const {hasLargeText} = useLayout();
+  const [isFormatExpanded, setIsFormatExpanded] = useState(false);
   const [viewErrors, setViewErrors] = useState([]);
   const viewError = viewErrors[MAX_VIEW_RELOAD_COUNT];
 
@@ -87,21 +98,26 @@ export function ReportPreview({source, format, onFormatChange, onRetry}) {
           onCancel={navigation.goBack}
         />
       )}
-      {phase === 'creating' && (
-        <ProgressCard
-          title={t('reportPreview.creatingPdf')}
-          onCancel={cancel}
-        />
-      )}
     </>
   );
   return (
     <Screen>
-      <Header title={t('reportPreview.title')} subtitle={summary} />
+      <Header title={t('reportPreview.title')} subtitle={summary}>
+        {hasLargeText && (
+          <IconButton
+            icon={SlidersHorizontal}
+            label={t('reportPreview.format')}
+            aria-expanded={isFormatExpanded}
+            onPress={() => setIsFormatExpanded(!isFormatExpanded)}
+          />
+        )}
+      </Header>
       <PreviewLayout
         controls={
           <>
-            <FormatControls format={format} onChange={onFormatChange} />
+            {(!hasLargeText || isFormatExpanded) && (
+              <FormatControls format={format} onChange={onFormatChange} />
+            )}
             <PreviewNotices source={source} unreadableUris={unreadableUris} />
           </>
         }
@@ -114,6 +130,12 @@ export function ReportPreview({source, format, onFormatChange, onRetry}) {
           />
         }
       />
+      {phase === 'creating' && (
+        <ProgressCard
+          title={t('reportPreview.creatingPdf')}
+          onCancel={cancel}
+        />
+      )}
     </Screen>
   );
 }

@@ -7,16 +7,14 @@ import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {Illustration} from '../../components/Illustration';
 import {BottomSheet} from '../../components/sheets/BottomSheet';
-import {FREE_SEND_LIMIT} from '../../domain/entitlement';
+import {useSendAccess} from '../../hooks/useSendAccess';
 import {formatReportNumber} from '../../report/message';
 import {spacing} from '../../theme';
 
-/**
- * Confirms a completed send. Closes with `home`, `view` or nothing.
- * @param {?number} props.freeSendsUsed Null when sends are unlimited.
- */
-export function SentSheet({channel, report, freeSendsUsed, onClose}) {
+/** Confirms a completed send. Closes with `home`, `view` or nothing. */
+export function SentSheet({channel, report, onClose}) {
   const {t} = useTranslation();
+  const {access, summary} = useSendAccess();
   return (
     <BottomSheet
       title={t(`reportPreview.sent.${channel}`)}
@@ -42,14 +40,7 @@ export function SentSheet({channel, report, freeSendsUsed, onClose}) {
             clientName: report.clientName,
           })}
         </AppText>
-        {freeSendsUsed !== null && (
-          <Chip
-            label={t('reportPreview.sent.freeCount', {
-              usedCount: freeSendsUsed,
-              limit: FREE_SEND_LIMIT,
-            })}
-          />
-        )}
+        {access !== 'unlocked' && <Chip label={summary} />}
       </View>
     </BottomSheet>
   );

@@ -1,13 +1,13 @@
-import {useEffect, useEffectEvent, useMemo, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
 import {prepareImages} from '../../actions/reports/prepareImages';
 import {markJobReady, writePreview} from '../../actions/reports/previewReport';
 
-/** Prepares the images once for each content; a change of the job's status does not repeat it. */
+/** Prepares the images once for each content; a new status or a resized shot does not repeat it. */
 function usePreparedReport(source, imageCache) {
   const dispatch = useDispatch();
-  const contentKey = useMemo(() => JSON.stringify(source.content), [source]);
+  const {contentHash} = source;
   const [result, setResult] = useState({});
   const prepare = useEffectEvent(options =>
     dispatch(prepareImages(source, options)),
@@ -17,7 +17,7 @@ function usePreparedReport(source, imageCache) {
     const abortController = new AbortController();
     const {signal} = abortController;
     const update = fields =>
-      !signal.aborted && setResult({contentKey, ...fields});
+      !signal.aborted && setResult({contentHash, ...fields});
     prepare({
       imageCache,
       signal,
@@ -27,9 +27,9 @@ function usePreparedReport(source, imageCache) {
       error => update({error}),
     );
     return () => abortController.abort();
-  }, [contentKey, imageCache]);
+  }, [contentHash, imageCache]);
 
-  return result.contentKey === contentKey ? result : {};
+  return result.contentHash === contentHash ? result : {};
 }
 
 /**

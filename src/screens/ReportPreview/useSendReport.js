@@ -1,12 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
-import {useStore} from 'react-redux';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback, useRef, useState} from 'react';
 
 import {sendReport} from '../../actions/reports/sendReport';
 import {useSheets} from '../../components/sheets/useSheets';
-import {getSendAccess} from '../../domain/entitlement';
 import {useRunAction} from '../../hooks/useRunAction';
-import {selectEntitlement} from '../../store/selectors';
 import {SentSheet} from './SentSheet';
 
 /**
@@ -16,23 +13,17 @@ import {SentSheet} from './SentSheet';
 export function useSendReport(options) {
   const navigation = useNavigation();
   const runAction = useRunAction();
-  const store = useStore();
   const {openSheet} = useSheets();
   const [phase, setPhase] = useState('idle');
   const abortControllerRef = useRef(null);
 
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
+  const cancel = useCallback(() => abortControllerRef.current?.abort(), []);
+
+  // Leaving the screen cancels, so that the composer never opens over another one.
+  useFocusEffect(useCallback(() => cancel, [cancel]));
 
   async function confirmSent({channel, report}) {
-    const entitlement = selectEntitlement(store.getState());
-    const isOnFreePlan = ['free', 'gated'].includes(
-      getSendAccess(entitlement, new Date()),
-    );
-    const choice = await openSheet(SentSheet, {
-      channel,
-      report,
-      freeSendsUsed: isOnFreePlan ? entitlement.freeSendsUsed : null,
-    });
+    const choice = await openSheet(SentSheet, {channel, report});
     if (choice === 'home') {
       navigation.popToTop();
     } else if (choice === 'view') {
@@ -64,5 +55,5 @@ export function useSendReport(options) {
     }
   }
 
-  return {send, phase, cancel: () => abortControllerRef.current?.abort()};
+  return {send, phase, cancel};
 }

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {selectReport} from '../../actions/reports/reportSelectors';
-import {deleteReport} from '../../actions/reports/shareReport';
+import {deleteReport} from '../../actions/reports/storedReports';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {LoadingState} from '../../components/LoadingState';

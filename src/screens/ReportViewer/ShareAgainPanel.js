@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {shareStoredReport} from '../../actions/reports/shareReport';
+import {shareStoredReport} from '../../actions/reports/storedReports';
 import {ActionPanel} from '../../components/ActionPanel';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';

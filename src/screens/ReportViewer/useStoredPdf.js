@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {hasStoredPdf} from '../../actions/reports/shareReport';
+import {hasStoredPdf} from '../../actions/reports/storedReports';
 import {useLibrary} from '../../hooks/useLibrary';
 
 /**
