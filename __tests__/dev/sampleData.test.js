@@ -1,6 +1,7 @@
 import {createFakeServices} from '../../dev/fakes/createFakeServices';
 import {seedLargeLibrary} from '../../dev/sampleData/seedLargeLibrary';
 import {seedSampleLibrary} from '../../dev/sampleData/seedSampleLibrary';
+import {seedSentReports} from '../../dev/sampleData/seedSentReports';
 import {
   createTemporaryDirectory,
   removeDirectory,
@@ -34,6 +35,17 @@ test('the sample library holds exactly the files that it refers to', async () =>
 
   const storedUris = (await files.listFiles()).map(file => file.uri);
   expect(storedUris.sort()).toEqual(listFileUris(state).sort());
+});
+
+test('each sent job of the preview’s sample data has a report', async () => {
+  const {state} = await seedAndRestart(seedSentReports);
+
+  const sentJobs = Object.values(state.jobs).filter(
+    job => job.status === 'sent',
+  );
+  expect(
+    new Set(Object.values(state.reports).map(report => report.jobId)),
+  ).toEqual(new Set(sentJobs.map(job => job.id)));
 });
 
 test('the large library has the requested size', async () => {

@@ -1,13 +1,28 @@
 import {getButton} from '../../dev/automation/controls';
 import {seedReportHistory} from '../../dev/sampleData/seedSentReports';
-import {launchApp} from './support/launchApp';
+import {launchApp, waitUntil} from './support/launchApp';
 
-test('a report is found by search, opened and deleted', async () => {
-  const {page, readState} = await launchApp({seed: seedReportHistory});
-  await getButton(page, 'Reports').click();
+async function openHistory() {
+  const app = await launchApp({seed: seedReportHistory});
+  await getButton(app.page, 'Reports').click();
+  return app;
+}
+
+test('a search leaves only the matching reports', async () => {
+  const {page} = await openHistory();
+  const rows = page.getByRole('button', {name: /Report \d{4}/});
+  await rows.first().waitFor();
 
   await page.getByLabel('Search reports').fill('boathouse');
-  await page.getByRole('button', {name: /Report 0038/}).click();
+
+  await waitUntil(async () => (await rows.count()) === 1);
+  expect(await rows.textContent()).toContain('The Boathouse');
+});
+
+test('a report is deleted from its viewer', async () => {
+  const {page, readState} = await openHistory();
+  await page.getByRole('button', {name: /The Boathouse.*Report \d{4}/}).click();
+
   await getButton(page, 'Delete report').click();
   await getButton(page.getByRole('dialog'), 'Delete report').click();
 

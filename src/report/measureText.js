@@ -33,7 +33,7 @@ function getEmWidth(character, face) {
 }
 
 /** @param {keyof typeof TEXT_STYLES} style */
-export function measureWidth(text, style) {
+function measureWidth(text, style) {
   const {face, size} = TEXT_STYLES[style];
   let emWidth = 0;
   for (const character of text) {

@@ -19,6 +19,9 @@
 /** A section that would be split moves to the next page if it leaves at most this fraction empty. */
 const MAX_EMPTY_FRACTION = 0.45;
 
+/** Growing blocks leave this much of a page empty, so that they do not crowd the footer. */
+const FILL_CLEARANCE = 8;
+
 /** Returns the height of `blocks` from the top of a page. */
 export function getStackHeight(blocks) {
   return blocks.reduce(
@@ -87,7 +90,10 @@ export function paginate(sections, pageHeight) {
 
 /** Shares the spare height of a page among the blocks that can grow. */
 export function fillPage(blocks, pageHeight) {
-  let spareHeight = Math.max(0, pageHeight - getStackHeight(blocks));
+  let spareHeight = Math.max(
+    0,
+    pageHeight - FILL_CLEARANCE - getStackHeight(blocks),
+  );
   // What one block cannot use goes to the blocks after it.
   const growableBlocks = blocks
     .filter(block => block.maxGrowth > 0)

@@ -11,7 +11,7 @@ import {createLargePhotoBlock, createSideBySideBlock} from './blocks/pairs';
 import {layOutText, stackElements} from './blocks/text';
 
 /** With portrait photos, a page then holds two rooms of one pair, or two pairs of one room. */
-const MIN_PAIR_HEIGHT = {onlyPair: 195, severalPairs: 240};
+const MIN_PAIR_HEIGHT = {onlyPair: 195, severalPairs: 220};
 
 export function formatRoomTitle({number, name}) {
   return `${number}. ${name}`;
