@@ -21,6 +21,27 @@ function excludeUris(uris, excludedUris) {
   return uris.filter(uri => !excluded.has(uri));
 }
 
+/** A job in the state is immutable, so it is listed once rather than after every shot. */
+const fileUrisByJob = new WeakMap();
+
+function listJobFileUris(job) {
+  if (!fileUrisByJob.has(job)) {
+    fileUrisByJob.set(job, listFileUris({jobs: {[job.id]: job}}));
+  }
+  return fileUrisByJob.get(job);
+}
+
+/** Records from an imported backup may share a file, so every record is checked. */
+function excludeReferencedUris(uris, {jobs, ...otherRecords}) {
+  const unreferencedUris = new Set(uris);
+  const markReferenced = uri => unreferencedUris.delete(uri);
+  listFileUris(otherRecords).forEach(markReferenced);
+  Object.values(jobs).forEach(job =>
+    listJobFileUris(job).forEach(markReferenced),
+  );
+  return [...unreferencedUris];
+}
+
 /**
  * Applies `changes` (see `changeRecords`) at once, stores them in one
  * transaction, and only then removes the files that they made unreferenced.
@@ -45,8 +66,7 @@ export const commitChanges =
       listTouchedFileUris(state, changes),
     );
     if (droppedUris.length > 0) {
-      // Records from an imported backup may share a file.
-      await files.removeFiles(excludeUris(droppedUris, listFileUris(state)));
+      await files.removeFiles(excludeReferencedUris(droppedUris, state));
     }
     return true;
   };
