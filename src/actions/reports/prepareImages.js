@@ -4,6 +4,9 @@ import {getImageBudget, LOGO_ENCODING} from '../../report/imageBudget';
 import {assertNotCancelled} from '../../utils/cancellation';
 import {UserError} from '../../utils/UserError';
 
+/** Each report of progress renders the screen, whose cost grows with the job. */
+const MAX_PROGRESS_STEP_COUNT = 50;
+
 async function copyImages(
   content,
   {imageCache, edgeScale, signal, onProgress},
@@ -26,9 +29,14 @@ async function copyImages(
     copies.set(content.logoUri, logo);
     remainingBytes -= logo?.size ?? 0;
   }
+  const progressInterval = Math.ceil(
+    printCounts.size / MAX_PROGRESS_STEP_COUNT,
+  );
   for (const [doneCount, [uri, printCount]] of [...printCounts].entries()) {
     assertNotCancelled(signal);
-    onProgress?.({doneCount, totalCount: printCounts.size});
+    if (doneCount % progressInterval === 0) {
+      onProgress?.({doneCount, totalCount: printCounts.size});
+    }
     // What a plain photo leaves of its share goes to the photos after it.
     const maxBytes = remainingBytes / remainingPrintCount;
     const copy = await imageCache.getCopy(uri, {encodings, maxBytes});
