@@ -72,3 +72,21 @@ test('shows a repeated job on return, however far the list was scrolled', async 
   await draftCard.waitFor();
   expect((await draftCard.boundingBox()).y).toBeGreaterThan(0);
 });
+
+test('a changed search shows its results from the top', async () => {
+  const {page} = await launchApp({
+    seed: services =>
+      seedLargeLibrary(services, {jobCount: 60, clientCount: 12}),
+  });
+  const firstHeading = page.getByText('Today').filter({visible: true});
+  await pressButton(page, 'Search jobs');
+  await page.getByTestId('job-card').first().hover();
+  await page.mouse.wheel(0, 5000);
+  await firstHeading.waitFor({state: 'hidden'});
+
+  await page.locator('input').fill('sample');
+
+  await firstHeading.waitFor();
+  await waitUntil(async () => (await firstHeading.boundingBox()).y > 0);
+  expect(await firstHeading.count()).toBe(1);
+});

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -26,6 +26,7 @@ function toRows({groups, columnCount, getItemKey}) {
  * @param {{title?: string, action?: object, items: any[]}[]} props.groups `action` goes to the `SectionHeader`.
  * @param {(item: any) => string} props.getItemKey Must keep its identity between renders.
  * @param {(title: string) => string} [props.formatTitle] Runs only for visible headings.
+ * @param [props.scrollResetKey] A change scrolls to the top. Unlike a new `key`, it keeps the mounted rows.
  */
 export function GroupedList({
   groups,
@@ -33,6 +34,7 @@ export function GroupedList({
   renderItem,
   formatTitle = title => title,
   isSingleColumn = false,
+  scrollResetKey,
   ...listProps
 }) {
   const layout = useLayout();
@@ -42,6 +44,11 @@ export function GroupedList({
     () => toRows({groups, columnCount, getItemKey}),
     [groups, columnCount, getItemKey],
   );
+
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current.scrollToTop({animated: false});
+  }, [scrollResetKey]);
 
   const renderRow = ({item: {title, action, items}}) =>
     title ? (
@@ -60,6 +67,7 @@ export function GroupedList({
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={row => row.key}

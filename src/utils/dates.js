@@ -1,5 +1,6 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
+import {formatISO} from 'date-fns/formatISO';
 import {parseISO} from 'date-fns/parseISO';
 
 import {t} from '../languages/i18n';
@@ -8,7 +9,7 @@ const RELATIVE_DAY_KEYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};
 
 /** Returns the local `yyyy-MM-dd` date of a Date or an ISO 8601 timestamp. */
 export function toCalendarDate(moment) {
-  return format(moment, 'yyyy-MM-dd');
+  return formatISO(moment, {representation: 'date'});
 }
 
 /**

@@ -60,7 +60,7 @@ export function ClientsScreen({navigation}) {
             <NoSearchResults message={t('clients.noResultsMessage')} />
           ) : (
             <GroupedList
-              key={query}
+              scrollResetKey={query}
               groups={[{items: results}]}
               getItemKey={getClientId}
               renderItem={client => (

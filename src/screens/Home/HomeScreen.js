@@ -44,7 +44,7 @@ export function HomeScreen({navigation}) {
           onClose={closeSearch}
         />
         {results.length > 0 ? (
-          <JobList key={query} entries={results} />
+          <JobList scrollResetKey={query} entries={results} />
         ) : (
           <NoSearchResults message={t('home.noResultsMessage')} />
         )}

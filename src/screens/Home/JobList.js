@@ -24,7 +24,7 @@ const BY_MONTH = {
 const getJobId = entry => entry.job.id;
 
 /** @param {{job, client, property}[]} props.entries Newest first. */
-export function JobList({entries, header}) {
+export function JobList({entries, header, scrollResetKey}) {
   const cardProps = useJobCardProps();
   const {isWide} = useLayout();
   const {getGroupKey, formatTitle, getCaption} = isWide ? BY_MONTH : BY_DAY;
@@ -44,6 +44,7 @@ export function JobList({entries, header}) {
       groups={groups}
       getItemKey={getJobId}
       formatTitle={formatTitle}
+      scrollResetKey={scrollResetKey}
       ListHeaderComponent={header}
       renderItem={({job, client, property}) => (
         <JobCard

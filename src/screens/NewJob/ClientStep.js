@@ -92,7 +92,7 @@ export function ClientStep({selectedId, onSelect}) {
             <NoSearchResults message={t('newJob.client.noResultsMessage')} />
           ) : (
             <GroupedList
-              key={query}
+              scrollResetKey={query}
               isSingleColumn
               groups={groups}
               getItemKey={getClientId}

@@ -32,15 +32,13 @@ const getSearchTexts = report => [
   formatReportName(report.reportNumber),
 ];
 
-function groupByDay(reports, undatedTitle) {
-  const groups = groupBy(
-    reports,
-    ({sentAt}) => sentAt && toCalendarDate(sentAt),
+const UNDATED = 'undated';
+
+function groupByDay(reports) {
+  const groups = groupBy(reports, ({sentAt}) =>
+    sentAt ? toCalendarDate(sentAt) : UNDATED,
   );
-  return [...groups].map(([date, items]) => ({
-    title: date ? formatDayHeading(date) : undatedTitle,
-    items,
-  }));
+  return Array.from(groups, ([title, items]) => ({title, items}));
 }
 
 /** Lists every sent report, or those of `route.params.jobId`. */
@@ -55,10 +53,7 @@ export function ReportHistoryScreen({navigation, route}) {
     [allReports, jobId],
   );
   const {query, setQuery, results} = useSearch(reports, getSearchTexts);
-  const groups = useMemo(
-    () => groupByDay(results, t('reportHistory.undated')),
-    [results, t],
-  );
+  const groups = useMemo(() => groupByDay(results), [results]);
 
   function renderContent() {
     if (reports.length === 0) {
@@ -87,6 +82,10 @@ export function ReportHistoryScreen({navigation, route}) {
       <GroupedList
         groups={groups}
         getItemKey={getReportId}
+        formatTitle={date =>
+          date === UNDATED ? t('reportHistory.undated') : formatDayHeading(date)
+        }
+        scrollResetKey={query}
         renderItem={report => (
           <ReportRow
             report={report}
