@@ -15,7 +15,11 @@ jest.mock('../../src/components/JobCardPhotos', () => ({
   JobCardPhotos: jest.fn(() => null),
 }));
 
+const listRenderedJobIds = () =>
+  JobCardPhotos.mock.calls.map(([{job}]) => job.id);
+
 async function renderLargeHome() {
+  JobCardPhotos.mockClear();
   const {store, jobs, navigate} = await renderScreens(
     {Home: HomeScreen, JobDetail: BlankScreen},
     {
@@ -26,34 +30,34 @@ async function renderLargeHome() {
   const [{id: jobId, checklistItems}] = jobs;
   const change = {itemIds: [checklistItems[0].id], done: false};
 
+  /** Resolves to the jobs whose rows rendered again. The list mounts further rows in its own time. */
   async function toggleItem() {
+    const mountedJobIds = new Set(listRenderedJobIds());
     JobCardPhotos.mockClear();
     selectJobsNewestFirst.resetRecomputations();
     await act(() =>
       store.dispatch(editJob(jobId, job => setChecklistItemsDone(job, change))),
     );
+    return listRenderedJobIds().filter(id => mountedJobIds.has(id));
   }
 
   return {jobId, navigate, toggleItem};
 }
 
-const listRenderedJobIds = () =>
-  JobCardPhotos.mock.calls.map(([{job}]) => job.id);
-
 test('toggling an item renders the row of no other job', async () => {
   const {jobId, toggleItem} = await renderLargeHome();
 
-  await toggleItem();
+  const renderedJobIds = await toggleItem();
 
-  expect(new Set(listRenderedJobIds())).toEqual(new Set([jobId]));
+  expect(new Set(renderedJobIds)).toEqual(new Set([jobId]));
 });
 
 test('an edit neither sorts nor renders while Home is covered', async () => {
   const {navigate, toggleItem} = await renderLargeHome();
   await navigate('JobDetail');
 
-  await toggleItem();
+  const renderedJobIds = await toggleItem();
 
   expect(selectJobsNewestFirst.recomputations()).toBe(0);
-  expect(listRenderedJobIds()).toEqual([]);
+  expect(renderedJobIds).toEqual([]);
 });

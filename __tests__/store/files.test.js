@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import {commitChanges} from '../../src/actions/commitChanges';
 import {deleteJob} from '../../src/actions/jobs';
 import {listFileUris} from '../../src/domain/fileUris';
 import {createTemporaryDirectory} from '../../src/store/temporaryFiles';
@@ -34,6 +35,16 @@ describe('files', () => {
     await library.store.dispatch(deleteJob(library.jobId));
 
     expect(await library.files.listFiles()).toEqual([]);
+  });
+
+  test('shared by two jobs stay when one of them is deleted', async () => {
+    const {store, files, jobId, uri} = await createLibraryWithPhoto();
+    const otherJob = {...store.getState().jobs[jobId], id: 'other'};
+    await store.dispatch(commitChanges({jobs: {[otherJob.id]: otherJob}}));
+
+    await store.dispatch(deleteJob(jobId));
+
+    expect(await files.listFiles()).toMatchObject([{uri}]);
   });
 
   test('stay until the task that retains them ends', async () => {
