@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 
 import {PDF_TIMEOUT_MS, printPdf} from '../../src/actions/reports/printPdf';
-import {MAX_PDF_BYTES} from '../../src/report/imageBudget';
+import {MAX_HTML_BYTES, MAX_PDF_BYTES} from '../../src/report/imageBudget';
 import {expectFilesToMatchRecords} from '../support/photoLibrary';
 import {createReportLibrary, runDuringMail} from '../support/reportLibrary';
 import {
@@ -95,6 +95,16 @@ test('a photo that is replaced during preparation is still printed', async () =>
   await library.send();
 
   expect(library.pdfRequests[0].html).toContain('data:image/jpeg');
+});
+
+test('HTML that Android would print as a blank page is refused', async () => {
+  const library = await createReportLibrary();
+  jest
+    .spyOn(library.services.fileSystem, 'readBase64')
+    .mockResolvedValue('A'.repeat(MAX_HTML_BYTES));
+
+  await expect(library.send()).rejects.toThrow('The HTML has');
+  expect(library.pdfRequests).toEqual([]);
 });
 
 describe('a PDF above the size limit', () => {

@@ -3,19 +3,20 @@ import {countPhotos, listPrintedPhotos} from './content';
 /** Mail services accept this, even after encoding adds a third. */
 export const MAX_PDF_BYTES = 18e6;
 
-/** The first tier whose `maxPhotoCount` covers the report applies. */
+/**
+ * Android's WebView loads the HTML as a base64 data URL, and drops one above
+ * 20 MiB (Chromium's `kMaxLengthOfDataURLString`), which would print a blank page.
+ */
+export const MAX_HTML_BYTES = 15.5e6;
+
+/** The first tier whose `maxPhotoCount` covers the report applies. Each keeps the HTML within `MAX_HTML_BYTES`. */
 const SIZE_TIERS = [
   {maxPhotoCount: 12, maxPdfBytes: 3e6, maxEdge: 1280, quality: 78},
   {maxPhotoCount: 40, maxPdfBytes: 10e6, maxEdge: 1280, quality: 72},
   {maxPhotoCount: 80, maxPdfBytes: 10e6, maxEdge: 960, quality: 68},
-  {maxPhotoCount: 160, maxPdfBytes: MAX_PDF_BYTES, maxEdge: 900, quality: 62},
-  {maxPhotoCount: 320, maxPdfBytes: MAX_PDF_BYTES, maxEdge: 720, quality: 56},
-  {
-    maxPhotoCount: Infinity,
-    maxPdfBytes: MAX_PDF_BYTES,
-    maxEdge: 520,
-    quality: 50,
-  },
+  {maxPhotoCount: 160, maxPdfBytes: 11.5e6, maxEdge: 800, quality: 60},
+  {maxPhotoCount: 320, maxPdfBytes: 11.5e6, maxEdge: 600, quality: 54},
+  {maxPhotoCount: Infinity, maxPdfBytes: 11.5e6, maxEdge: 440, quality: 48},
 ];
 const QUALITY_FACTORS = [1, 0.8, 0.6, 0.4, 0.25];
 const EDGE_FACTORS = [0.75, 0.5, 0.25];

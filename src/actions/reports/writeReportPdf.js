@@ -1,6 +1,6 @@
 import {t} from '../../languages/i18n';
 import {PAPER_SIZES} from '../../report/geometry';
-import {MAX_PDF_BYTES} from '../../report/imageBudget';
+import {MAX_HTML_BYTES, MAX_PDF_BYTES} from '../../report/imageBudget';
 import {renderReport} from '../../report/renderReport';
 import {UserError} from '../../utils/UserError';
 import {createImageCache} from './createImageCache';
@@ -10,6 +10,13 @@ import {selectReportNumber, selectReportSource} from './reportSelectors';
 
 const MAX_PRINT_COUNT = 3;
 const REPRINT_TARGET_BYTES = MAX_PDF_BYTES * 0.8;
+
+function createSizeError(name, {byteCount, maxBytes}) {
+  return new UserError(
+    `The ${name} has ${byteCount} bytes; the limit is ${maxBytes}`,
+    {userMessage: t('reportPreview.tooLarge')},
+  );
+}
 
 /** On an iPhone the generator cannot load `file://` images. */
 async function readDataUris(fileSystem, copies) {
@@ -38,6 +45,10 @@ const printReport =
       reportNumber,
       images,
     });
+    const byteCount = new TextEncoder().encode(html).length;
+    if (byteCount > MAX_HTML_BYTES) {
+      throw createSizeError('HTML', {byteCount, maxBytes: MAX_HTML_BYTES});
+    }
     const path = await printPdf(
       services,
       {html, ...PAPER_SIZES[paper]},
@@ -65,12 +76,7 @@ const printWithinLimit =
       await fileSystem.remove(pdf.path);
       edgeScale *= Math.sqrt(REPRINT_TARGET_BYTES / byteCount);
     }
-    throw new UserError(
-      `The PDF has ${byteCount} bytes; the limit is ${MAX_PDF_BYTES}`,
-      {
-        userMessage: t('reportPreview.tooLarge'),
-      },
-    );
+    throw createSizeError('PDF', {byteCount, maxBytes: MAX_PDF_BYTES});
   };
 
 /**
