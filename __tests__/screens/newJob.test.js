@@ -99,6 +99,16 @@ test('leaves the stack when the camera opens', async () => {
   expect(listRouteNames(app)).toEqual(['Home', 'Camera']);
 });
 
+test('keeps Home when New job is left while the job is being stored', async () => {
+  const app = await renderNewJob(getMainHouseParams);
+
+  pressWithoutFlush('Start Before photos');
+  pressWithoutFlush('Back');
+  await act(() => app.flushState());
+
+  expect(listRouteNames(app)).toEqual(['Home']);
+});
+
 test('Back keeps every choice', async () => {
   await renderNewJob();
   await press('Elm House');

@@ -25,6 +25,13 @@ export function NewJobScreen({navigation, route: {params = {}}}) {
   const [propertyId, setPropertyId] = useState(params.propertyId);
   const [sourceKey, setSourceKey] = useState(null);
 
+  function openCamera(jobId) {
+    // After Close during the write, `replace` would replace the screen below.
+    if (navigation.isFocused()) {
+      navigation.replace('Camera', {jobId, slot: 'before'});
+    }
+  }
+
   const renderFrame = ({route: {name}, children}) => (
     <StepFrame
       stepName={name}
@@ -57,9 +64,7 @@ export function NewJobScreen({navigation, route: {params = {}}}) {
             propertyId={propertyId}
             selectedKey={sourceKey}
             onSelect={setSourceKey}
-            onCreate={jobId =>
-              navigation.replace('Camera', {jobId, slot: 'before'})
-            }
+            onCreate={openCamera}
           />
         )}
       </Steps.Screen>
