@@ -1,5 +1,5 @@
-import {StyleSheet} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors} from '../theme';
 
@@ -8,12 +8,21 @@ import {colors} from '../theme';
  * `ActionPanel`, or else the scrolling content, clears the bottom inset.
  */
 export function Screen({background = 'background', children}) {
+  // `SafeAreaView` measures its own position, so it jumps during a transition.
+  const insets = useSafeAreaInsets();
   return (
-    <SafeAreaView
-      edges={['top', 'left', 'right']}
-      style={[styles.fill, {backgroundColor: colors[background]}]}>
+    <View
+      style={[
+        styles.fill,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          backgroundColor: colors[background],
+        },
+      ]}>
       {children}
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -1,6 +1,11 @@
 import {useEffect, useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {spacing} from '../theme';
+
+/** Android's inset ends at the navigation bar's edge; that of iOS includes a gap. */
+const NAVIGATION_BAR_GAP = Platform.OS === 'android' ? spacing.sm : 0;
 
 /** Android sends only the `Did` events. */
 const VISIBILITY_BY_EVENT = {
@@ -10,7 +15,7 @@ const VISIBILITY_BY_EVENT = {
   keyboardDidHide: false,
 };
 
-/** Returns the height of the home indicator or navigation bar, or 0 while the keyboard covers it. */
+/** Returns the padding that clears the home indicator or navigation bar, or 0 while the keyboard covers it. */
 export function useBottomInset() {
   const insets = useSafeAreaInsets();
   const [isKeyboardVisible, setIsKeyboardVisible] = useState(() =>
@@ -23,5 +28,5 @@ export function useBottomInset() {
     );
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
-  return isKeyboardVisible ? 0 : insets.bottom;
+  return isKeyboardVisible ? 0 : insets.bottom + NAVIGATION_BAR_GAP;
 }
