@@ -10,6 +10,8 @@ import {useLayout} from './useLayout';
 
 const NO_POSITION_ANCHOR = {disabled: true};
 
+const getItemId = item => item.id;
+
 function toRows({groups, columnCount, getItemKey}) {
   return groups.flatMap(({title, action, items}) => [
     ...(title ? [{key: `header:${title}`, title, action}] : []),
@@ -24,13 +26,13 @@ function toRows({groups, columnCount, getItemKey}) {
  * A recycling list of cards under headings, with more columns on a tablet.
  * Other props go to `FlashList`.
  * @param {{title?: string, action?: object, items: any[]}[]} props.groups `action` goes to the `SectionHeader`.
- * @param {(item: any) => string} props.getItemKey Must keep its identity between renders.
+ * @param {(item: any) => string} [props.getItemKey] For items without an `id`. Must keep its identity between renders.
  * @param {(title: string) => string} [props.formatTitle] Runs only for visible headings.
  * @param [props.scrollResetKey] A change scrolls to the top. Unlike a new `key`, it keeps the mounted rows.
  */
 export function GroupedList({
   groups,
-  getItemKey,
+  getItemKey = getItemId,
   renderItem,
   formatTitle = title => title,
   isSingleColumn = false,

@@ -20,8 +20,6 @@ import {selectClientsByName} from '../../store/listSelectors';
 import {spacing} from '../../theme';
 import {ClientRow} from './ClientRow';
 
-const getClientId = client => client.id;
-
 export function ClientsScreen({navigation}) {
   const {t} = useTranslation();
   const {openClientForm} = useClientForms();
@@ -62,7 +60,6 @@ export function ClientsScreen({navigation}) {
             <GroupedList
               scrollResetKey={query}
               groups={[{items: results}]}
-              getItemKey={getClientId}
               renderItem={client => (
                 <ClientRow
                   client={client}

@@ -28,8 +28,6 @@ import {ChoiceRow} from './ChoiceRow';
 import {groupRecentClients} from './groupRecentClients';
 import {StepHeading} from './StepHeading';
 
-const getClientId = client => client.id;
-
 export function ClientStep({selectedId, onSelect}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -95,7 +93,6 @@ export function ClientStep({selectedId, onSelect}) {
               scrollResetKey={query}
               isSingleColumn
               groups={groups}
-              getItemKey={getClientId}
               renderItem={client => (
                 <ChoiceRow
                   leading={<Avatar name={client.name} />}

@@ -18,8 +18,6 @@ import {readableColumn, spacing} from '../../theme';
 import {ChoiceRow} from './ChoiceRow';
 import {StepHeading} from './StepHeading';
 
-const getPropertyId = property => property.id;
-
 export function PropertyStep({clientId, selectedId, onSelect}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -67,7 +65,6 @@ export function PropertyStep({clientId, selectedId, onSelect}) {
           <GroupedList
             isSingleColumn
             groups={[{items: properties}]}
-            getItemKey={getPropertyId}
             ListHeaderComponent={heading}
             ListHeaderComponentStyle={styles.heading}
             renderItem={property => (

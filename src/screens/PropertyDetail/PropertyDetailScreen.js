@@ -22,8 +22,6 @@ import {selectClient, selectProperty} from '../../store/selectors';
 import {formatDate} from '../../utils/dates';
 import {PropertySummary} from './PropertySummary';
 
-const getJobId = job => job.id;
-
 export function PropertyDetailScreen({navigation, route}) {
   const {propertyId} = route.params;
   const {t} = useTranslation();
@@ -63,7 +61,6 @@ export function PropertyDetailScreen({navigation, route}) {
             ? [{title: t('common.jobCount', {count: jobs.length}), items: jobs}]
             : []
         }
-        getItemKey={getJobId}
         renderItem={job => (
           <JobCard
             job={job}

@@ -20,8 +20,6 @@ import {
 } from '../../store/templateSelectors';
 import {ActionCard} from './ActionCard';
 
-const getNoteKey = note => note.id;
-
 export function CommonNoteList() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -91,7 +89,6 @@ export function CommonNoteList() {
             title: category ?? t('commonNotes.noCategory'),
             items: notes,
           }))}
-          getItemKey={getNoteKey}
           renderItem={renderNote}
         />
       )}

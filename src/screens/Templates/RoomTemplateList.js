@@ -22,7 +22,6 @@ import {selectRoomTemplates} from '../../store/templateSelectors';
 import {ActionCard} from './ActionCard';
 
 const MAX_ROOM_CHIP_COUNT = 6;
-const getTemplateKey = template => template.id;
 
 function TemplateCard({template, onPress, onOpenMenu}) {
   const {t} = useTranslation();
@@ -99,7 +98,6 @@ export function RoomTemplateList() {
       ) : (
         <GroupedList
           groups={[{items: templates}]}
-          getItemKey={getTemplateKey}
           renderItem={template => (
             <TemplateCard
               template={template}
