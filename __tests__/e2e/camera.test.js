@@ -1,5 +1,6 @@
 import {takePhotos} from '../../dev/automation/photoSteps';
 import {getOrderedPairs} from '../../src/domain/photoPairs';
+import {countFilledSlots} from '../../src/domain/progress';
 import {listUnresizedUris} from '../../src/domain/unresizedPhotos';
 import {holdResizing} from '../support/photoLibrary';
 import {waitUntil} from './support/launchApp';
@@ -112,6 +113,26 @@ test('a failed save is reported and the camera stays on that slot', async () => 
   expect(await finishWithPhotos(app, 1)).toEqual([1]);
 });
 
+test('Library opens again while its previous photo is being resized', async () => {
+  const app = await launchCamera();
+  const gate = holdResizing(app.services);
+  async function pickPhoto() {
+    const paths = [await app.createImageFile()];
+    app.services.photoPicker.setNextResult({paths});
+    await app.pressButton('Library');
+  }
+  await pickPhoto();
+  await gate.started;
+
+  await pickPhoto();
+
+  await app.page.getByText('Before photo 3 of 3').waitFor();
+  gate.release();
+  await app.pressButton('Skip');
+  await waitForCameraToClose(app);
+  expect(countFilledSlots((await app.readJob()).photoPairs, 'before')).toBe(2);
+});
+
 test('Close waits for the shot that is still being captured', async () => {
   const app = await launchCamera();
   app.services.faults.setDelay('camera.capturePhoto', 500);
@@ -142,6 +163,23 @@ test('the camera stops while the app is in the background', async () => {
 
   await frame.waitFor();
   expect(await frame.count()).toBe(1);
+});
+
+test('shots tapped just before the app leaves the foreground are stored', async () => {
+  const app = await launchCamera({roomNames: ['Kitchen', 'Bathroom']});
+  const {camera} = app.services;
+  const {capturePhoto} = camera;
+  let releaseCapture;
+  const released = new Promise(resolve => (releaseCapture = resolve));
+  camera.capturePhoto = options => released.then(() => capturePhoto(options));
+  await takePhotos(app.page, 2);
+
+  await leaveAndReturn(app.page, () => {
+    releaseCapture();
+    return waitForCameraToClose(app);
+  });
+
+  expect(await readShotNumbers(app)).toEqual([1, 2]);
 });
 
 describe('the stack after the last photo', () => {

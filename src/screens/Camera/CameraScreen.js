@@ -48,6 +48,8 @@ export function CameraScreen({navigation, route: {params}}) {
     access.reportUnavailable();
   }
 
+  // Stopping the camera would abort the shots that are still being captured.
+  const isCameraActive = (isFocused && isAppActive) || session.hasPendingShots;
   const isContinuous = !params.target;
   const target = session.currentTarget ?? session.lastTarget;
   const header = (
@@ -92,7 +94,7 @@ export function CameraScreen({navigation, route: {params}}) {
             target={target}
             isRetaking={session.isRetaking}
             isPermitted={access.status === 'granted'}
-            isActive={isFocused && isAppActive}
+            isActive={isCameraActive}
             isTorchOn={isTorchOn}
             frameAspectRatio={cameraDetails?.frameAspectRatio}
             onReady={setCameraDetails}

@@ -82,7 +82,7 @@ export function useCaptureSession(job, scope) {
   async function pickPhoto(target, onUseCamera) {
     const [photo] = await pickLibraryPhotos({onUseCamera});
     if (photo) {
-      await runShot(target, () =>
+      runShot(target, () =>
         dispatch(saveLibraryPhoto({jobId, target, path: photo.path})),
       );
     }
@@ -95,12 +95,14 @@ export function useCaptureSession(job, scope) {
 
   const currentTarget = getCurrentTarget(job, session, scope);
   const isEnding = session.isClosing || !currentTarget;
+  const hasPendingShots = session.pendingCount > 0;
   return {
     currentTarget,
     lastTarget: session.lastTarget,
     isRetaking: session.isRetaking,
     isEnding,
-    isFinished: isEnding && session.pendingCount === 0,
+    hasPendingShots,
+    isFinished: isEnding && !hasPendingShots,
     takePhoto: withTarget(takePhoto),
     pickPhoto: withTarget(pickPhoto),
     skip: withTarget(target =>
