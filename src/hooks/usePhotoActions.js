@@ -9,7 +9,7 @@ import {deletePhoto} from '../actions/photos';
 import {PhotoImportSheet} from '../components/sheets/PhotoImportSheet';
 import {useSheets} from '../components/sheets/useSheets';
 import {showErrorToast, showToast} from '../components/toast';
-import {getPhotoKindName, getPhotoRoomName} from '../domain/photoDescriptions';
+import {getPhotoRoomName} from '../domain/photoDescriptions';
 import {getPhoto} from '../domain/photos';
 import {assertRoomCapacity, getEmptyPairs} from '../domain/roomCapacity';
 import {selectJob} from '../store/selectors';
@@ -80,8 +80,7 @@ export function usePhotoActions(jobId) {
   /** Resolves to whether the photo was removed. */
   async function removePhoto(target) {
     const isConfirmed = await confirm({
-      title: t('photos.remove.title', {
-        kind: getPhotoKindName(target),
+      title: t(`photos.remove.title.${target.slot ?? 'issue'}`, {
         room: getPhotoRoomName(getJob(), target),
       }),
       message: t(

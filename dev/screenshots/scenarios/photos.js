@@ -174,7 +174,7 @@ const photoScenarios = [
     name: 'photo-viewer-remove',
     async run(app) {
       await app.navigate('PhotoViewer', getPhotoParams(app));
-      await pressButton(app, 'Remove');
+      await pressButton(app.page, 'Remove');
     },
   },
   {

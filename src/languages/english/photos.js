@@ -34,7 +34,11 @@ export const photos = {
     confirm: 'Replace photo',
   },
   remove: {
-    title: 'Remove the {{kind}} of {{room}}?',
+    title: {
+      before: 'Remove the Before photo of {{room}}?',
+      after: 'Remove the After photo of {{room}}?',
+      issue: 'Remove this photo?',
+    },
     message: 'It will be deleted from this job. This can’t be undone.',
     annotatedMessage:
       'The photo and the marks you drew on it will be deleted from this job. This can’t be undone.',

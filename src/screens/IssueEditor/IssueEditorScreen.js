@@ -67,6 +67,12 @@ export function IssueEditorScreen({route}) {
           value={draft.type}
           onChange={type => setFields({type})}
         />
+        <CheckboxRow
+          label={t('issueEditor.isPreExisting')}
+          isChecked={draft.isPreExisting}
+          onChange={isPreExisting => setFields({isPreExisting})}
+          style={styles.checkbox}
+        />
         {!isOverLimit && <IssuePhotoField job={job} form={form} />}
         <View {...frameProps}>
           <FormField
@@ -78,12 +84,6 @@ export function IssueEditorScreen({route}) {
             {...inputProps}
           />
         </View>
-        <CheckboxRow
-          label={t('issueEditor.isPreExisting')}
-          isChecked={draft.isPreExisting}
-          onChange={isPreExisting => setFields({isPreExisting})}
-          style={styles.checkbox}
-        />
         {job.rooms.length > 0 && (
           <RoomField
             job={job}

@@ -46,15 +46,14 @@ export function NextStepPanel({job, onAddRoom}) {
   }
   return (
     <ActionPanel>
-      {hasSkippedBefore && (
-        <Button
-          variant="text"
-          isCompact
-          label={t('jobDetail.skipToAfter')}
-          onPress={() => openCamera('after')}
-        />
-      )}
       <ButtonRow>
+        {hasSkippedBefore && (
+          <Button
+            variant="secondary"
+            label={t('jobDetail.skipToAfter')}
+            onPress={() => openCamera('after')}
+          />
+        )}
         <Button
           variant="secondary"
           aria-label={previewLabel}
