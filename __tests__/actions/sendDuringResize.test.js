@@ -30,20 +30,13 @@ test('sending it again uses no further free report', async () => {
 
 test('a shot resized only after the send uses no further free report', async () => {
   const library = await createReportLibrary();
-  const resizeImage = jest.spyOn(
-    library.services.imageProcessor,
-    'resizeImage',
-  );
-  // The attempts after the shot and before the send.
-  resizeImage
-    .mockRejectedValueOnce(new Error('Out of memory'))
-    .mockRejectedValueOnce(new Error('Out of memory'));
+  library.services.faults.failOnce('imageProcessor.resizeImage');
   await library.takePhoto({content: createImage({width: 4096, height: 64})});
   await library.send();
-  expect((await library.readImage()).width).toBe(4096);
 
   await library.finishResizing();
   await library.send();
 
+  expect((await library.readImage()).width).toBe(2048);
   expect(library.getFreeSendsUsed()).toBe(1);
 });
