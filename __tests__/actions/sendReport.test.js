@@ -109,17 +109,15 @@ describe('a send that does not complete', () => {
   };
 
   test.each(Object.keys(INTERRUPTIONS))(
-    'records nothing and keeps no PDF after %s',
+    'changes nothing and keeps no PDF after %s',
     async name => {
       const library = await createReportLibrary();
-      const {jobs, reports, entitlement} = library.store.getState();
+      const initialState = library.store.getState();
       INTERRUPTIONS[name](library.services);
 
       await library.send().catch(() => {});
 
-      expect(library.store.getState()).toEqual(
-        expect.objectContaining({jobs, reports, entitlement}),
-      );
+      expect(library.store.getState()).toEqual(initialState);
       expect(library.listFiles('.pdf')).toEqual([]);
     },
   );
@@ -187,12 +185,12 @@ describe('the report number', () => {
     expect(library.pdfRequests[0].html).toContain('Report 0042');
   });
 
-  test('is not used again after a cancel, since a saved draft can still be sent', async () => {
+  test('is released by a cancel', async () => {
     const library = await createReportLibrary();
     library.services.shareService.setNextOutcome('cancelled');
     await library.send();
 
-    expect((await library.send()).report.reportNumber).toBe(2);
+    expect((await library.send()).report.reportNumber).toBe(1);
   });
 
   test('is not used again after the app ends with the composer open', async () => {

@@ -1,6 +1,6 @@
 import {FREE_SEND_LIMIT, getSendAccess} from '../../domain/entitlement';
 import {t} from '../../languages/i18n';
-import {selectEntitlement} from '../../store/selectors';
+import {selectAppSettings, selectEntitlement} from '../../store/selectors';
 import {createId} from '../../utils/createId';
 import {UserError} from '../../utils/UserError';
 import {commitChanges} from '../commitChanges';
@@ -39,6 +39,9 @@ const storePdf =
     const {path} = await dispatch(writeReportPdf(options));
     return files.addFile(path, 'pdf');
   };
+
+const setNextReportNumber = nextReportNumber =>
+  commitChanges({appSettings: {nextReportNumber}});
 
 /** Reads `state` after the share, since the job and the entitlement can change during it. */
 function getSendChanges(state, report) {
@@ -80,18 +83,16 @@ const sendNewReport =
       visitDate: content.visitDate,
       pdfUri: await dispatch(storePdf(options)),
     };
+    const {nextReportNumber} = selectAppSettings(state);
     let delivery;
     try {
       await assertSpaceToRecord(services.fileSystem);
-      // Used up first: the PDF may reach the client even if the app never learns of it.
-      await dispatch(
-        commitChanges({
-          appSettings: {nextReportNumber: draft.reportNumber + 1},
-        }),
-      );
+      // Reserved first: the PDF may reach the client even if the app is terminated.
+      await dispatch(setNextReportNumber(draft.reportNumber + 1));
       delivery = await dispatch(deliverReport(draft, options));
     } finally {
       if (delivery?.outcome !== 'completed') {
+        await dispatch(setNextReportNumber(nextReportNumber));
         await files.removeFiles([draft.pdfUri]);
       }
     }
