@@ -2,6 +2,11 @@ import {seedEmptyLibrary} from '../../sampleData/seedEmptyLibrary';
 import {seedLongTextLibrary} from '../../sampleData/seedLongTextLibrary';
 import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
 
+const waitForText =
+  text =>
+  ({page}) =>
+    page.getByText(text).first().waitFor();
+
 const searchJobs =
   query =>
   async ({page}) => {
@@ -10,10 +15,14 @@ const searchJobs =
   };
 
 export const scenarios = [
-  {name: 'home-welcome'},
-  {name: 'home-empty', seed: seedEmptyLibrary},
-  {name: 'home-jobs', seed: seedSampleLibrary},
-  {name: 'home-long-text', seed: seedLongTextLibrary},
+  {name: 'home-welcome', run: waitForText('Skip for now')},
+  {name: 'home-empty', seed: seedEmptyLibrary, run: waitForText('No jobs yet')},
+  {name: 'home-jobs', seed: seedSampleLibrary, run: waitForText('Draft')},
+  {
+    name: 'home-long-text',
+    seed: seedLongTextLibrary,
+    run: waitForText('Draft'),
+  },
   {name: 'home-search', seed: seedSampleLibrary, run: searchJobs('sampleton')},
   {
     name: 'home-search-no-results',
