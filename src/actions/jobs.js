@@ -1,11 +1,15 @@
 import {buildJob, finishJobEdit, getJobStructure} from '../domain/jobs';
 import {listOriginalPhotoUris} from '../domain/photos';
 import {toDeletions} from '../store/records';
-import {selectAnnotation, selectJob, selectProperty} from '../store/selectors';
+import {
+  selectJob,
+  selectJobAnnotation,
+  selectProperty,
+} from '../store/selectors';
 import {commitChanges} from './commitChanges';
 
-function getAnnotationDeletions(state, photoUris) {
-  return toDeletions(photoUris.filter(uri => selectAnnotation(state, uri)));
+function filterAnnotatedUris(state, jobId, photoUris) {
+  return photoUris.filter(uri => selectJobAnnotation(state, jobId, uri));
 }
 
 /**
@@ -55,7 +59,7 @@ export const editJob =
       commitChanges({
         jobs: {[jobId]: job},
         annotations: {
-          ...getAnnotationDeletions(state, droppedUris),
+          ...toDeletions(filterAnnotatedUris(state, jobId, droppedUris)),
           ...annotations,
         },
       }),
@@ -66,9 +70,10 @@ export const editJob =
 export function getJobDeletions(state, jobs) {
   return {
     jobs: toDeletions(jobs.map(job => job.id)),
-    annotations: getAnnotationDeletions(
-      state,
-      jobs.flatMap(listOriginalPhotoUris),
+    annotations: toDeletions(
+      jobs.flatMap(job =>
+        filterAnnotatedUris(state, job.id, listOriginalPhotoUris(job)),
+      ),
     ),
   };
 }

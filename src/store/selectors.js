@@ -10,3 +10,9 @@ export const selectProperty = (state, propertyId) =>
   state.properties[propertyId];
 export const selectAnnotation = (state, photoUri) =>
   state.annotations[photoUri];
+
+/** Jobs from an imported backup may share a photo; its marks belong to one of them. */
+export function selectJobAnnotation(state, jobId, photoUri) {
+  const annotation = selectAnnotation(state, photoUri);
+  return annotation?.jobId === jobId ? annotation : undefined;
+}

@@ -10,7 +10,7 @@ import {UnreadablePhoto} from '../../components/UnreadablePhoto';
 import {getPhoto} from '../../domain/photos';
 import {useDisplayUri} from '../../hooks/useLibrary';
 import {usePhotoSize} from '../../hooks/usePhotoSize';
-import {selectAnnotation, selectJob} from '../../store/selectors';
+import {selectJob, selectJobAnnotation} from '../../store/selectors';
 import {AnnotationEditor} from './AnnotationEditor';
 
 const NO_SHAPES = [];
@@ -24,7 +24,9 @@ export function AnnotateScreen({route}) {
   const uri = useSelector(
     state => getPhoto(selectJob(state, jobId), target)?.uri,
   );
-  const annotation = useSelector(state => selectAnnotation(state, uri));
+  const annotation = useSelector(state =>
+    selectJobAnnotation(state, jobId, uri),
+  );
 
   // Marks are drawn on the resized photo, which is upright and has its final size.
   const [isResized, setIsResized] = useState(false);
