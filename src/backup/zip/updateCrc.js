@@ -1,14 +1,15 @@
-// Hermes interprets JavaScript, so a loop over every byte of every photo would
-// dominate a backup. CRC-32 is linear: the register after a block is the XOR of
-// what each part of the block, and the previous register, contribute on their own.
-// Those contributions are tabulated here for pairs of base64 characters.
+// Hermes interprets JavaScript, so the checksum is nearly the whole cost of a
+// backup, and `CRC32.bstr(atob(base64))` takes over twice as long as this module.
+// CRC-32 is linear: the register after a block is the XOR of what each part of the
+// block, and the previous register, contribute on their own. crc-32 computes those
+// contributions, which are tabulated here for pairs of base64 characters.
 import CRC32 from 'crc-32';
 
 const ALPHABET =
   'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
-const PAIRS_PER_BLOCK = 8;
-const ZERO_PAIR = 'AA';
-const ZERO_BLOCK = ZERO_PAIR.repeat(PAIRS_PER_BLOCK);
+const PAIRS_PER_BLOCK = 16;
+const ZERO_CHARACTER = 'A';
+const ZERO_BLOCK = ZERO_CHARACTER.repeat(2 * PAIRS_PER_BLOCK);
 
 let tables = null;
 
@@ -16,20 +17,22 @@ let tables = null;
 const advanceRegister = (register, base64) =>
   ~CRC32.bstr(atob(base64), ~register);
 
-function encodePairs(text) {
-  const {buffer, byteOffset, length} = new TextEncoder().encode(text);
-  return new Uint16Array(buffer, byteOffset, length / 2);
+/** Returns `[character code, contribution]` for each character at `index` of a block. */
+function listContributions(index) {
+  return [...ALPHABET].map(character => {
+    const block =
+      ZERO_BLOCK.slice(0, index) + character + ZERO_BLOCK.slice(index + 1);
+    return [character.charCodeAt(0), advanceRegister(0, block)];
+  });
 }
 
+/** The table's index is the pair's two character codes as a little-endian integer. */
 function createPairTable(pairIndex) {
-  const table = new Int32Array(2 ** 16);
-  for (const first of ALPHABET) {
-    for (const second of ALPHABET) {
-      const block = (ZERO_PAIR.repeat(pairIndex) + first + second).padEnd(
-        ZERO_BLOCK.length,
-        ZERO_PAIR,
-      );
-      table[encodePairs(first + second)[0]] = advanceRegister(0, block);
+  const table = new Int32Array(2 ** 15);
+  const secondContributions = listContributions(2 * pairIndex + 1);
+  for (const [firstCode, first] of listContributions(2 * pairIndex)) {
+    for (const [secondCode, second] of secondContributions) {
+      table[firstCode | (secondCode << 8)] = first ^ second;
     }
   }
   return table;
@@ -48,8 +51,11 @@ export function updateCrc(crc, base64) {
     register: [0, 1, 2, 3].map(createRegisterTable),
   };
   const [pair0, pair1, pair2, pair3, pair4, pair5, pair6, pair7] = tables.pairs;
+  const [pair8, pair9, pair10, pair11, pair12, pair13, pair14, pair15] =
+    tables.pairs.slice(8);
   const [byte0, byte1, byte2, byte3] = tables.register;
-  const pairs = encodePairs(base64);
+  const {buffer, byteOffset, length} = new TextEncoder().encode(base64);
+  const pairs = new Uint16Array(buffer, byteOffset, length / 2);
   // The last block may be short or padded, so it is decoded instead.
   const lastBlockLimit = pairs.length - PAIRS_PER_BLOCK;
   let register = ~crc;
@@ -67,7 +73,15 @@ export function updateCrc(crc, base64) {
       pair4[pairs[index + 4]] ^
       pair5[pairs[index + 5]] ^
       pair6[pairs[index + 6]] ^
-      pair7[pairs[index + 7]];
+      pair7[pairs[index + 7]] ^
+      pair8[pairs[index + 8]] ^
+      pair9[pairs[index + 9]] ^
+      pair10[pairs[index + 10]] ^
+      pair11[pairs[index + 11]] ^
+      pair12[pairs[index + 12]] ^
+      pair13[pairs[index + 13]] ^
+      pair14[pairs[index + 14]] ^
+      pair15[pairs[index + 15]];
   }
   return ~advanceRegister(register, base64.slice(index * 2)) >>> 0;
 }
