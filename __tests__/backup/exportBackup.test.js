@@ -93,6 +93,42 @@ test('leaves out an annotation whose job is unreadable', async () => {
   expect(store.getState().annotations).toEqual({});
 });
 
+test('counts a record that could not be read', async () => {
+  const {services, files, jobId, restart} = await createPhotoLibrary();
+  await services.keyValueStorage.setMany({
+    [`${files.datasetId}/jobs/${jobId}`]: '{',
+  });
+
+  const backup = await (await restart()).store.dispatch(exportBackup());
+
+  expect(backup.unreadableRecordCount).toBe(1);
+});
+
+test('leaves out and counts a file that cannot be read', async () => {
+  const {store, services} = await createLibraryWithAnnotatedPhoto();
+  services.faults.failOnce('fileSystem.readBase64Range');
+
+  const exported = await store.dispatch(exportBackup());
+
+  const {backup} = await importArchive(fs.readFileSync(exported.path));
+  expect([exported.missingFileCount, backup.missingFileCount]).toEqual([1, 1]);
+});
+
+test('fails when the system empties the cache while it runs', async () => {
+  const {store, services} = await createLibraryWithAnnotatedPhoto();
+  const {appendBase64} = services.fileSystem;
+  jest
+    .spyOn(services.fileSystem, 'appendBase64')
+    .mockImplementationOnce(async (path, base64) => {
+      await appendBase64(path, base64);
+      fs.rmSync(path);
+    });
+
+  await expect(store.dispatch(exportBackup())).rejects.toThrow(
+    /has \d+ bytes; expected \d+/,
+  );
+});
+
 test('reports increasing progress up to 100', async () => {
   const {store} = await createLibraryWithAnnotatedPhoto();
   const percentages = [];

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import {copyJobStructure} from '../../src/actions/jobs';
+import {copyJobStructure, deleteJob} from '../../src/actions/jobs';
 import {getJobStructure, buildJob} from '../../src/domain/jobs';
 import {getMissingPhotoCount} from '../../src/domain/progress';
 import {importArchive} from './support/archives';
@@ -204,6 +204,44 @@ test('keeps the annotated copy when its shapes have an unknown form', async () =
 
   expect(job.photoPairs[0].beforeAnnotatedUri).toBe('photos/marked.jpg');
   expect(state.annotations).toEqual({});
+});
+
+test('counts the annotations whose shapes have an unknown form', async () => {
+  const {backup} = await importLists({
+    annotations: [
+      {photoUri: PAIR.beforeUri, jobId: JOB.id, shapes: [{kind: 'star'}]},
+    ],
+  });
+
+  expect(backup.uneditableAnnotationCount).toBe(1);
+});
+
+describe('deleting one of two jobs that share a photo', () => {
+  const SHAPE = {type: 'text', color: 'red', points: [[0, 0]], text: 'Ink'};
+
+  async function deleteOtherJob() {
+    const library = await importLists({
+      jobs: [JOB, {...JOB, id: 'job2'}],
+      issues: [{...ISSUE, jobId: 'job2', photoUri: PAIR.beforeUri}],
+      annotations: [{photoUri: PAIR.beforeUri, jobId: JOB.id, shapes: [SHAPE]}],
+    });
+    await library.store.dispatch(deleteJob('job2'));
+    return library;
+  }
+
+  test('keeps the file', async () => {
+    const {readFile} = await deleteOtherJob();
+
+    expect(readFile(PAIR.beforeUri)).toBe('before bytes');
+  });
+
+  test('keeps the shapes of the remaining job', async () => {
+    const {store} = await deleteOtherJob();
+
+    expect(store.getState().annotations[PAIR.beforeUri].shapes).toEqual([
+      SHAPE,
+    ]);
+  });
 });
 
 test('completes a report from its job', async () => {

@@ -16,6 +16,7 @@ import {
   writeTestFile,
 } from './support/archives';
 import {
+  CLIENT,
   createHandWrittenBackup,
   JOB,
   REPORT,
@@ -89,6 +90,40 @@ test('refuses without enough free space', async () => {
   await expect(importArchive(ARCHIVE, library)).rejects.toMatchObject({
     reason: 'notEnoughSpace',
   });
+});
+
+test('explains a document that cannot be copied', async () => {
+  const library = await createPhotoLibrary();
+  library.services.faults.failOnce('documentPicker.copyTo');
+
+  await expect(importArchive(ARCHIVE, library)).rejects.toMatchObject({
+    reason: 'copyFailed',
+  });
+});
+
+test('keeps the current library when a write succeeds without effect', async () => {
+  const library = await createLibraryWithPhoto();
+  jest
+    .spyOn(library.services.fileSystem, 'appendBase64')
+    .mockImplementationOnce(async path => fs.writeFileSync(path, ''));
+
+  await expect(importArchive(ARCHIVE, library)).rejects.toThrow(/has 0 bytes/);
+  expect(readLibraryContent(await library.restart())).toEqual(
+    readLibraryContent(library),
+  );
+});
+
+test('decodes characters that span two reads', async () => {
+  const name = 'é前🧹'.repeat(7);
+  const library = await createPhotoLibrary();
+  library.services.faults.setMaxReadLength(7);
+
+  const {store} = await importArchive(
+    createHandWrittenBackup({clients: [{...CLIENT, name}]}),
+    library,
+  );
+
+  expect(store.getState().clients[CLIENT.id].name).toBe(name);
 });
 
 test('leaves nothing behind when it is cancelled', async () => {

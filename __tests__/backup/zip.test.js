@@ -61,8 +61,7 @@ describe.each([0, 1, CHUNK_SIZE, 2 * CHUNK_SIZE + 1])(
 
     test('is stored so that fflate reads it', async () => {
       const archive = await writeArchive(
-        writer =>
-          writer.addFile('a.jpg', {path: 'source', size}, ignoreProgress),
+        writer => writer.addFile('a.jpg', {path: 'source', size}),
         bytes,
       );
 
@@ -103,11 +102,7 @@ test('counts more than 65,535 entries with ZIP64', async () => {
   const entryCount = 65_537;
   const archive = await writeArchive(async writer => {
     for (let index = 0; index < entryCount; index += 1) {
-      await writer.addFile(
-        `file${index}`,
-        {path: 'source', size: 0},
-        ignoreProgress,
-      );
+      await writer.addFile(`file${index}`, {path: 'source', size: 0});
     }
   });
 
@@ -146,6 +141,17 @@ test('passes on no output beyond the size that an entry declares', async () => {
   const file = createMemoryFile(
     zipEntries({a: Buffer.alloc(5_000_000)}, {level: 6}),
   );
+  const [entry] = await readZipDirectory(file);
+  const onChunk = jest.fn();
+
+  await expect(
+    readZipEntry(file, {...entry, size: 100}, onChunk),
+  ).rejects.toMatchObject({reason: 'damaged'});
+  expect(onChunk).not.toHaveBeenCalled();
+});
+
+test('passes on nothing of a stored entry that understates its size', async () => {
+  const file = createMemoryFile(zipEntries({a: Buffer.alloc(1000)}));
   const [entry] = await readZipDirectory(file);
   const onChunk = jest.fn();
 

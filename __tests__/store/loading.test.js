@@ -121,6 +121,15 @@ describe.each([
   });
 });
 
+test('an unreadable business profile row does not hide the jobs', async () => {
+  const library = await createLibraryWithJob();
+  await overwriteValue(library, 'businessProfile', 'x'.repeat(3e6));
+
+  const {store} = await library.restart();
+
+  expect(Object.keys(store.getState().jobs)).toEqual([library.jobId]);
+});
+
 describe('an unreadable client', () => {
   const CORRUPT_VALUE = '{"name":"Sample Let';
 

@@ -1,5 +1,6 @@
 import {writeBackup} from '../backup/writeBackup';
 import {t} from '../languages/i18n';
+import {selectStorageStatus} from '../store/selectors';
 import {
   createTemporaryDirectory,
   removeTemporaryDirectory,
@@ -11,7 +12,7 @@ import {commitChanges} from './commitChanges';
 /**
  * Writes the library as it is at this call into a temporary ZIP file.
  * @param {import('./backupProgress').TaskOptions} [taskOptions]
- * @returns {Promise<{path, directory, fileName, createdAt, size, counts, missingFileCount}>}
+ * @returns {Promise<{path, directory, fileName, createdAt, size, counts, missingFileCount, unreadableRecordCount}>}
  */
 export const exportBackup =
   taskOptions =>
@@ -30,7 +31,15 @@ export const exportBackup =
           createdAt,
           onProgress: createProgressReporter(taskOptions),
         });
-        return {...summary, path, directory, fileName, createdAt};
+        const {unreadableRecordCount} = selectStorageStatus(records);
+        return {
+          ...summary,
+          unreadableRecordCount,
+          path,
+          directory,
+          fileName,
+          createdAt,
+        };
       } catch (error) {
         await removeTemporaryDirectory(fileSystem, directory);
         throw error;

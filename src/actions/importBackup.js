@@ -1,5 +1,6 @@
 // These are plain functions, not thunks, because the recovery screen has no store.
 import {assertFreeSpace} from '../backup/assertFreeSpace';
+import {BackupError} from '../backup/BackupError';
 import {getHighestReportNumber} from '../backup/buildRecords';
 import {extractFiles, readBackup} from '../backup/readBackup';
 import {
@@ -13,7 +14,22 @@ import {
   createTemporaryDirectory,
   removeTemporaryDirectory,
 } from '../store/temporaryFiles';
+import {isDiskFullError} from '../utils/UserError';
 import {createProgressReporter} from './backupProgress';
+
+async function copyDocument(document, path) {
+  try {
+    await document.copyTo(path);
+  } catch (error) {
+    // The picker gives no size, so a lack of space for its copy shows only here.
+    throw isDiskFullError(error)
+      ? error
+      : new BackupError(
+          'copyFailed',
+          `Cannot copy the document to ${path}: ${error.message}`,
+        );
+  }
+}
 
 /**
  * Copies a picked document into the cache and validates it. Pass the result to
@@ -26,8 +42,7 @@ export async function openBackup({fileSystem}, document, taskOptions) {
   const directory = await createTemporaryDirectory(fileSystem);
   const path = `${directory}/backup.zip`;
   try {
-    // The picker gives no size, so a lack of space for its copy shows as ENOSPC here.
-    await document.copyTo(path);
+    await copyDocument(document, path);
     const backup = await readBackup(fileSystem, path, reportProgress);
     await assertFreeSpace(fileSystem, backup.requiredBytes);
     reportProgress(1);

@@ -6,8 +6,6 @@ import {assertReferences} from './assertReferences';
 import {BackupError} from './BackupError';
 import {forEachWithYield} from './forEachWithYield';
 
-const JOBS_PER_BATCH = 100;
-
 const hasText = record => record.text !== '';
 
 export function getHighestReportNumber(reports) {
@@ -64,27 +62,23 @@ async function buildJobs(data, onProgress) {
     groupBy(data[name], getJobId),
   ]);
   const jobs = {};
-  await forEachWithYield(
-    data.jobs,
-    {batchSize: JOBS_PER_BATCH, onProgress},
-    (fields, index) => {
-      const lists = Object.fromEntries(
-        groups.map(([name, recordsByJobId]) => [
-          name,
-          recordsByJobId.get(fields.id) ?? [],
-        ]),
-      );
-      jobs[fields.id] = removeUnusedFields({
-        ...fields,
-        ...lists,
-        rooms: lists.rooms
-          .sort((first, second) => first.order - second.order)
-          .map((room, order) => ({...room, order})),
-        checklistItems: lists.checklistItems.filter(hasText),
-      });
-      assertJobStorable(jobs[fields.id], `jobs[${index}]`);
-    },
-  );
+  await forEachWithYield(data.jobs, onProgress, (fields, index) => {
+    const lists = Object.fromEntries(
+      groups.map(([name, recordsByJobId]) => [
+        name,
+        recordsByJobId.get(fields.id) ?? [],
+      ]),
+    );
+    jobs[fields.id] = removeUnusedFields({
+      ...fields,
+      ...lists,
+      rooms: lists.rooms
+        .sort((first, second) => first.order - second.order)
+        .map((room, order) => ({...room, order})),
+      checklistItems: lists.checklistItems.filter(hasText),
+    });
+    assertJobStorable(jobs[fields.id], `jobs[${index}]`);
+  });
   return jobs;
 }
 
@@ -117,7 +111,7 @@ export async function buildRecords(data, onProgress) {
     jobs: await buildJobs(data, onProgress),
     annotations: Object.fromEntries(
       data.annotations
-        .filter(annotation => annotation.shapes.length > 0)
+        .filter(annotation => annotation.shapes?.length > 0)
         .map(annotation => [annotation.photoUri, annotation]),
     ),
   };

@@ -1,13 +1,11 @@
 import * as v from 'valibot';
 
-import {shapesSchema} from '../domain/annotations';
 import {BACKUP_SCHEMA_VERSION} from './backupData';
 import {BackupError} from './BackupError';
 import {forEachWithYield} from './forEachWithYield';
 import {createRecordSchemas} from './recordSchemas';
 
 const OPTIONAL_LIST_NAMES = ['photoMetadata', 'annotations'];
-const RECORDS_PER_BATCH = 1000;
 
 /** @param {string} location Where `value` is in data.json, such as `rooms[2]`. */
 function parseValue(schema, value, location) {
@@ -20,27 +18,8 @@ function parseValue(schema, value, location) {
   throw new BackupError(
     'invalidValue',
     `Invalid ${fieldPath}: ${issue.message}`,
-    {
-      location: fieldPath,
-    },
+    {location: fieldPath},
   );
-}
-
-/**
- * Shapes only let the user edit the marks again; the annotated copy shows them
- * anyway. So shapes in a form that the editor lacks drop their annotation, while
- * too many shapes or points refuse the backup.
- */
-function parseAnnotation(annotation, index) {
-  const {issues} = v.safeParse(shapesSchema, annotation.shapes);
-  if (issues?.some(issue => issue.path)) {
-    return {...annotation, shapes: []};
-  }
-  const location = `annotations[${index}].shapes`;
-  return {
-    ...annotation,
-    shapes: parseValue(shapesSchema, annotation.shapes, location),
-  };
 }
 
 /**
@@ -73,16 +52,12 @@ export async function parseBackupData(json, storedNames, onProgress) {
     data[name] = [];
     await forEachWithYield(
       records,
-      {
-        batchSize: RECORDS_PER_BATCH,
-        onProgress: fraction =>
-          onProgress((listIndex + fraction) / listNames.length),
-      },
+      fraction => onProgress((listIndex + fraction) / listNames.length),
       (record, index) =>
         data[name].push(
           parseValue(listSchemas[name], record, `${name}[${index}]`),
         ),
     );
   }
-  return {...data, annotations: data.annotations.map(parseAnnotation)};
+  return data;
 }

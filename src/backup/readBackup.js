@@ -1,5 +1,6 @@
 import {listFileUris} from '../domain/fileUris';
 import {sumBy} from '../utils/collections';
+import {assertWrittenSize} from './assertWrittenSize';
 import {BACKUP_SCHEMA_VERSION, countRecords} from './backupData';
 import {BackupError} from './BackupError';
 import {buildRecords} from './buildRecords';
@@ -11,6 +12,7 @@ import {
 } from './entryNames';
 import {MAX_DATA_BYTES, MAX_FILE_BYTES} from './limits';
 import {parseBackupData} from './parseBackupData';
+import {readJsonEntry} from './readJsonEntry';
 import {removeMissingFiles} from './removeMissingFiles';
 import {createStoredNames} from './storedNames';
 import {getDecodedLength} from './zip/fileChunks';
@@ -29,28 +31,6 @@ function assertEntrySize({name, size}, limit) {
   }
 }
 
-/** Hermes has no TextDecoder. This decodes natively and throws on malformed UTF-8. */
-function decodeUtf8(binary) {
-  return decodeURIComponent(escape(binary));
-}
-
-async function readJson(file, entry, onProgress) {
-  assertEntrySize(entry, MAX_DATA_BYTES);
-  let binary = '';
-  await readZipEntry(file, entry, base64 => {
-    binary += atob(base64);
-    onProgress(binary.length / entry.size);
-  });
-  try {
-    return JSON.parse(decodeUtf8(binary).replace(/^\uFEFF/, ''));
-  } catch (error) {
-    throw new BackupError(
-      'unreadableData',
-      `${entry.name} is not JSON in UTF-8: ${error.message}`,
-    );
-  }
-}
-
 function assertSupportedVersion(version) {
   const message = `schemaVersion is ${JSON.stringify(version)}; expected ${BACKUP_SCHEMA_VERSION}`;
   if (version === undefined) {
@@ -65,7 +45,7 @@ function assertSupportedVersion(version) {
  * Validates the backup at `path`, apart from its files' checksums, and writes nothing.
  * @param {(fraction: number) => void} onProgress May throw to cancel.
  * @returns The `records` in the state's shape, their `counts`, `missingFileCount`,
- *   `requiredBytes`, `getStoredId`, and what `extractFiles` needs.
+ *   `uneditableAnnotationCount`, `requiredBytes`, `getStoredId`, and what `extractFiles` needs.
  * @throws {BackupError}
  */
 export async function readBackup(fileSystem, path, onProgress) {
@@ -75,7 +55,8 @@ export async function readBackup(fileSystem, path, onProgress) {
   const entriesByName = indexEntries(entries);
   const rootDirectory = findRootDirectory(entriesByName);
   const dataEntry = entriesByName.get(rootDirectory + DATA_ENTRY_NAME);
-  const json = await readJson(file, dataEntry, fraction =>
+  assertEntrySize(dataEntry, MAX_DATA_BYTES);
+  const json = await readJsonEntry(file, dataEntry, fraction =>
     onProgress(fraction / 3),
   );
   // A newer format may have other entries and limits, so this check precedes theirs.
@@ -102,6 +83,9 @@ export async function readBackup(fileSystem, path, onProgress) {
     records,
     counts: countRecords(records),
     missingFileCount,
+    uneditableAnnotationCount: data.annotations.filter(
+      ({shapes}) => shapes === null,
+    ).length,
     requiredBytes: sumBy(entries, entry => entry.size),
     getStoredId: storedNames.getStoredId,
     file,
@@ -132,5 +116,8 @@ export async function extractFiles({file, extractions}, directory, onProgress) {
       readSize += getDecodedLength(base64);
       onProgress(readSize / totalSize);
     });
+    if (path) {
+      await assertWrittenSize(file.fileSystem, path, entry.size);
+    }
   }
 }

@@ -24,6 +24,7 @@ import {
 } from '../domain/schemas';
 import {t} from '../languages/i18n';
 import {
+  editableShapesSchema,
   flagSchema,
   localTimeSchema,
   makeNullable,
@@ -149,7 +150,7 @@ function createJobSchemas({id, uri}) {
     annotations: v.object({
       photoUri: uri,
       jobId: id,
-      shapes: v.array(v.unknown()),
+      shapes: editableShapesSchema,
     }),
   };
 }

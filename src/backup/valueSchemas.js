@@ -2,6 +2,7 @@ import {isValid} from 'date-fns/isValid';
 import {parseISO} from 'date-fns/parseISO';
 import * as v from 'valibot';
 
+import {shapesSchema} from '../domain/annotations';
 import {calendarDateSchema} from '../domain/fieldSchemas';
 
 const ISO_DATE_PATTERN =
@@ -30,6 +31,22 @@ export const visitDateSchema = v.pipe(
   isoDateSchema,
   v.transform(text => text.slice(0, CALENDAR_DATE_LENGTH)),
   calendarDateSchema,
+);
+
+function hasUnknownShape(shapes) {
+  const {issues} = v.safeParse(shapesSchema, shapes);
+  // An exceeded limit is an issue of the list itself, so it has no path.
+  return issues?.some(issue => issue.path);
+}
+
+/**
+ * Shapes only let the user edit the marks again; the annotated copy shows them
+ * anyway. So shapes in a form that the editor lacks become null.
+ */
+export const editableShapesSchema = v.pipe(
+  v.array(v.unknown()),
+  v.transform(shapes => (hasUnknownShape(shapes) ? null : shapes)),
+  v.nullable(shapesSchema),
 );
 
 export const flagSchema = v.nullish(v.boolean(), false);

@@ -1,6 +1,7 @@
 import {listFileUris} from '../domain/fileUris';
 import {sumBy} from '../utils/collections';
 import {assertFreeSpace} from './assertFreeSpace';
+import {assertWrittenSize} from './assertWrittenSize';
 import {countRecords, createBackupData} from './backupData';
 import {BackupError} from './BackupError';
 import {DATA_ENTRY_NAME} from './entryNames';
@@ -23,7 +24,7 @@ function assertImportable(dataSize, entryCount) {
 
 /**
  * Writes `records` and their files as a backup at `path`. A file that is
- * absent or above MAX_FILE_BYTES is left out and counted.
+ * absent, unreadable or above MAX_FILE_BYTES is left out and counted.
  * @param options.files See `createLibraryFiles`.
  * @param {Date} options.createdAt
  * @param {(fraction: number) => void} options.onProgress May throw to cancel.
@@ -58,15 +59,20 @@ export async function writeBackup(
     onProgress((fraction * dataBytes.length) / totalSize),
   );
   let writtenSize = dataBytes.length;
+  let unreadableFileCount = 0;
   for (const {uri, size} of exportedFiles) {
-    await writer.addFile(uri, {path: files.getPath(uri), size}, fraction =>
-      onProgress((writtenSize + fraction * size) / totalSize),
-    );
+    // One unreadable file must not prevent every backup. An import empties its slot.
+    const isAdded = await writer.addFile(uri, {path: files.getPath(uri), size});
+    unreadableFileCount += isAdded ? 0 : 1;
     writtenSize += size;
+    onProgress(writtenSize / totalSize);
   }
+  const size = await writer.finish();
+  await assertWrittenSize(fileSystem, path, size);
+  onProgress(1);
   return {
-    size: await writer.finish(),
+    size,
     counts: countRecords(exportedRecords),
-    missingFileCount,
+    missingFileCount: missingFileCount + unreadableFileCount,
   };
 }

@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {splitIntoBatches} from '../utils/collections';
 import {runWrite} from './writeErrors';
 
 /** Each key binds one SQL variable, and older SQLite versions allow 999. */
@@ -6,21 +7,16 @@ const KEYS_PER_BATCH = 500;
 
 const storage = createAsyncStorage('shineproof');
 
-const splitIntoBatches = keys =>
-  Array.from({length: Math.ceil(keys.length / KEYS_PER_BATCH)}, (_, index) =>
-    keys.slice(index * KEYS_PER_BATCH, (index + 1) * KEYS_PER_BATCH),
-  );
-
 async function getMany(keys) {
   const valuesByKey = {};
-  for (const batch of splitIntoBatches(keys)) {
+  for (const batch of splitIntoBatches(keys, KEYS_PER_BATCH)) {
     Object.assign(valuesByKey, await storage.getMany(batch));
   }
   return valuesByKey;
 }
 
 async function removeMany(keys) {
-  for (const batch of splitIntoBatches(keys)) {
+  for (const batch of splitIntoBatches(keys, KEYS_PER_BATCH)) {
     await runWrite(() => storage.removeMany(batch));
   }
 }

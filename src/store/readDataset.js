@@ -79,11 +79,12 @@ export async function readAppSettings(keyValueStorage) {
  */
 export async function readDataset(keyValueStorage, {datasetId, keys}) {
   const versionKey = getVersionKey(datasetId);
-  const singletonValues = await keyValueStorage.getMany([
-    versionKey,
-    ...SINGLETON_NAMES.map(name => getSingletonKey(datasetId, name)),
-  ]);
-  assertSupportedVersion(datasetId, singletonValues[versionKey]);
+  const {[versionKey]: version} = await keyValueStorage.getMany([versionKey]);
+  assertSupportedVersion(datasetId, version);
+  const singletonValues = await readValues(
+    keyValueStorage,
+    SINGLETON_NAMES.map(name => getSingletonKey(datasetId, name)),
+  );
 
   const records = createEmptyRecords();
   const tombstoneKeys = [];

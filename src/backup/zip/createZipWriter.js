@@ -9,7 +9,7 @@ import {
   encodeEndRecords,
   encodeLocalHeader,
 } from './encodeHeaders';
-import {CHUNK_SIZE, getDecodedLength, readChunks} from './fileChunks';
+import {CHUNK_SIZE, readChunks} from './fileChunks';
 import {METHOD_DEFLATED, METHOD_STORED} from './structures';
 import {updateCrc} from './updateCrc';
 
@@ -25,7 +25,6 @@ function splitIntoChunks(bytes) {
 
 /**
  * Writes a ZIP file at `path`, which must not exist. Await each call before the next.
- * Each `onProgress` receives the completed fraction of its entry and may throw to cancel.
  * @param {Date} modifiedAt The date of every entry.
  */
 export function createZipWriter(fileSystem, path, modifiedAt) {
@@ -44,24 +43,23 @@ export function createZipWriter(fileSystem, path, modifiedAt) {
     return appendBytes(encodeLocalHeader(entry));
   }
 
-  /** Adds a Uint8Array, deflated. */
+  /**
+   * Adds a Uint8Array, deflated.
+   * @param {(fraction: number) => void} onProgress May throw to cancel.
+   */
   async function addBytes(name, bytes, onProgress) {
     const chunks = splitIntoChunks(bytes);
     const deflatedChunks = [];
     let crc = 0;
     let compressedSize = 0;
-    await forEachWithYield(
-      chunks,
-      {batchSize: 1, onProgress},
-      (chunk, index) => {
-        const deflated = deflateChunk(chunk, {
-          isLast: index === chunks.length - 1,
-        });
-        deflatedChunks.push(deflated);
-        compressedSize += deflated.length;
-        crc = CRC32.buf(chunk, crc);
-      },
-    );
+    await forEachWithYield(chunks, onProgress, (chunk, index) => {
+      const deflated = deflateChunk(chunk, {
+        isLast: index === chunks.length - 1,
+      });
+      deflatedChunks.push(deflated);
+      compressedSize += deflated.length;
+      crc = CRC32.buf(chunk, crc);
+    });
     const size = bytes.length;
     await startEntry({
       name,
@@ -76,19 +74,21 @@ export function createZipWriter(fileSystem, path, modifiedAt) {
   }
 
   /**
-   * Adds a file uncompressed. It is read twice, because its checksum precedes
-   * it; streaming readers reject a stored entry with a data descriptor.
+   * Adds a file uncompressed and resolves to true, or to false when it cannot be
+   * read. It is read twice, because its checksum precedes it; streaming readers
+   * reject a stored entry with a data descriptor.
    */
-  async function addFile(name, {path: sourcePath, size}, onProgress) {
+  async function addFile(name, {path: sourcePath, size}) {
     const source = {fileSystem, path: sourcePath, size};
     const range = {start: 0, length: size};
     let crc = 0;
-    let readSize = 0;
-    await readChunks(source, range, base64 => {
-      crc = updateCrc(crc, base64);
-      readSize += getDecodedLength(base64);
-      onProgress(readSize / size);
-    });
+    try {
+      await readChunks(source, range, base64 => {
+        crc = updateCrc(crc, base64);
+      });
+    } catch {
+      return false;
+    }
     await startEntry({
       name,
       method: METHOD_STORED,
@@ -100,6 +100,7 @@ export function createZipWriter(fileSystem, path, modifiedAt) {
       fileSystem.appendBase64(path, base64),
     );
     offset += size;
+    return true;
   }
 
   /** Writes the central directory and resolves to the size of the file. */

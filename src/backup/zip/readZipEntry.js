@@ -23,6 +23,16 @@ export function assertEntryReadable({name, flags, method}) {
   }
 }
 
+/** The limits and the free space are checked against `size`, but `compressedSize` bytes are read. */
+function assertSizesMatch({name, method, size, compressedSize}) {
+  if (method === METHOD_STORED && compressedSize !== size) {
+    throw new BackupError(
+      'damaged',
+      `Stored entry ${name} has size ${size} but compressedSize ${compressedSize}`,
+    );
+  }
+}
+
 /** No checksum covers a name, so the local header's copy of it is compared instead. */
 async function readDataOffset(file, {name, headerOffset}) {
   const {nameLength, extraLength} = LOCAL_HEADER.decode(
@@ -50,6 +60,7 @@ async function readDataOffset(file, {name, headerOffset}) {
  */
 export async function readZipEntry(file, entry, onChunk) {
   assertEntryReadable(entry);
+  assertSizesMatch(entry);
   const range = {
     start: await readDataOffset(file, entry),
     length: entry.compressedSize,

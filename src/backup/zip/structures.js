@@ -68,7 +68,7 @@ function defineStructure(signature, fieldSizes) {
     return values;
   }
 
-  return {signature, size, isAt, encode, decode};
+  return {size, isAt, encode, decode};
 }
 
 const ENTRY_FIELD_SIZES = {

@@ -45,6 +45,10 @@ export const backup = {
       '{{count}} file couldn’t be taken from this phone, so it isn’t in the backup.',
     missingFiles_other:
       '{{count}} files couldn’t be taken from this phone, so they aren’t in the backup.',
+    unreadableRecords_one:
+      '{{count}} saved item couldn’t be opened, so it isn’t in the backup.',
+    unreadableRecords_other:
+      '{{count}} saved items couldn’t be opened, so they aren’t in the backup.',
   },
   unsaved: {
     title: 'Your backup isn’t saved yet',
@@ -57,7 +61,7 @@ export const backup = {
     message:
       'Everything in Shineproof on this phone is replaced by the backup. This can’t be undone.',
     recoveryMessage:
-      'Shineproof will open this backup instead of the jobs that couldn’t be opened.',
+      'Shineproof will open this backup instead of the jobs that couldn’t be opened. Work done since this backup won’t be shown.',
     purchaseNotice:
       'Your purchase isn’t in a backup. On a new phone, use Restore purchases in Settings.',
     onPhone: 'This phone',
@@ -69,6 +73,10 @@ export const backup = {
       '{{count}} photo or report is missing from this backup and will be left empty.',
     missingFiles_other:
       '{{count}} photos or reports are missing from this backup and will be left empty.',
+    uneditableMarks_one:
+      'The marks on {{count}} photo will still show, but can’t be edited.',
+    uneditableMarks_other:
+      'The marks on {{count}} photos will still show, but can’t be edited.',
     confirm: 'Replace all data',
     exportFirst: 'Export first',
   },
@@ -77,6 +85,8 @@ export const backup = {
   importFailed: 'Backup not imported',
   chooseAnotherFile: 'Choose another file',
   errors: {
+    copyFailed:
+      'This file couldn’t be opened. If it’s in a cloud drive, download it to this phone first. Nothing was changed.',
     damaged: 'This backup is damaged. Nothing was changed.',
     truncated:
       'This backup is incomplete. It may not have finished copying or downloading. Nothing was changed.',

@@ -9,6 +9,7 @@ import {useLibrary} from '../../hooks/useLibrary';
 import {BackupFailure} from './BackupFailure';
 import {BackupOverview} from './BackupOverview';
 import {BackupProgress} from './BackupProgress';
+import {describeOmissions} from './describeOmissions';
 import {ExportResult} from './ExportResult';
 import {useBackupOperation} from './useBackupOperation';
 import {useBackupTask} from './useBackupTask';
@@ -33,12 +34,13 @@ export function BackupScreen({navigation, route}) {
   });
 
   function announceExport(backup) {
-    if (backup?.missingFileCount > 0) {
-      showToast(
-        t('backup.exported.missingFiles', {count: backup.missingFileCount}),
-        {type: 'error'},
-      );
-    } else if (backup) {
+    if (!backup) {
+      return;
+    }
+    const omissions = describeOmissions(backup);
+    if (omissions) {
+      showToast(omissions, {type: 'error'});
+    } else {
       showToast(t('backup.exported.title'));
     }
   }

@@ -10,21 +10,17 @@ import {ListRow} from '../../components/ListRow';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {formatByteCount} from '../../utils/formatByteCount';
 import {describeCounts} from './describeCounts';
+import {describeOmissions} from './describeOmissions';
 
 /** @param props.backup A result of `exportBackup`. */
 export function ExportResult({backup, onDone}) {
   const {t} = useTranslation();
-  const {fileName, counts, size, missingFileCount} = backup;
+  const {fileName, counts, size} = backup;
+  const omissions = describeOmissions(backup);
   return (
     <>
       <ScreenScrollView>
-        {missingFileCount > 0 && (
-          <Banner
-            message={t('backup.exported.missingFiles', {
-              count: missingFileCount,
-            })}
-          />
-        )}
+        {omissions !== '' && <Banner message={omissions} />}
         <EmptyState
           icon={ShieldCheck}
           title={t('backup.exported.title')}

@@ -54,6 +54,13 @@ export function ReplaceDataSheet({backup, currentCounts, onClose}) {
           })}
         />
       )}
+      {backup.uneditableAnnotationCount > 0 && (
+        <Banner
+          message={t('backup.replace.uneditableMarks', {
+            count: backup.uneditableAnnotationCount,
+          })}
+        />
+      )}
       <CountsTable
         currentCounts={currentCounts}
         incomingCounts={backup.counts}

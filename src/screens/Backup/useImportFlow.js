@@ -9,6 +9,7 @@ import {countRecords} from '../../backup/backupData';
 import {useSheets} from '../../components/sheets/useSheets';
 import {showToast} from '../../components/toast';
 import {useServices} from '../../hooks/useServices';
+import {rejectOnCancel} from '../../utils/cancellation';
 import {ReplaceDataSheet} from './ReplaceDataSheet';
 import {describeCounts} from './describeCounts';
 
@@ -52,7 +53,11 @@ export function useImportFlow({
     const backup =
       document &&
       (await runTask('checking', taskOptions =>
-        openBackup(services, document, taskOptions),
+        // The native copy cannot be cancelled; `openBackup` cleans up once it ends.
+        rejectOnCancel(
+          openBackup(services, document, taskOptions),
+          taskOptions.signal,
+        ),
       ));
     if (!backup) {
       return;

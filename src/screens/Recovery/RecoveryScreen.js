@@ -10,6 +10,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {useSheets} from '../../components/sheets/useSheets';
 import {showErrorToast} from '../../components/toast';
+import {useAndroidBack} from '../../components/useAndroidBack';
 import {useServices} from '../../hooks/useServices';
 import {createStarterDataset} from '../../store/datasets';
 import {getUserMessage} from '../../utils/UserError';
@@ -29,6 +30,8 @@ export function RecoveryScreen({error, onRetry}) {
     import: useImportFlow({runTask, reloadLibrary: onRetry}),
   });
   const startImport = () => startOperation('import');
+  // There is no navigator, so going back would close the app, even during an import.
+  useAndroidBack(clearOutcome, Boolean(task || outcome?.error));
 
   async function startEmpty() {
     const isConfirmed = await confirm({
