@@ -17,6 +17,7 @@ import {
   setRoomNote,
 } from '../../src/domain/rooms';
 import {PHOTO_SLOTS} from '../../src/domain/schemas';
+import {exportArchive, importArchive} from '../backup/support/archives';
 import {
   createPhotoLibrary,
   expectFilesToMatchRecords,
@@ -173,4 +174,14 @@ test('any edit returns a sent job to ready', () =>
         commitChanges({jobs: {[jobId]: {...getJob(), status: 'sent'}}}),
       ),
     afterEdit: ({getJob}) => expect(getJob().status).toBe('ready'),
+  }));
+
+test('the job returns unchanged from a backup', () =>
+  assertOverRandomEdits({
+    async afterLastEdit(library) {
+      await library.finishResizing();
+      const {store} = await importArchive(await exportArchive(library));
+
+      expect(store.getState().jobs[library.jobId]).toEqual(library.getJob());
+    },
   }));

@@ -1,7 +1,10 @@
 import fs from 'node:fs';
 
+import {seedFullJob} from '../../dev/sampleData/seedFullJob';
+import {seedLongTextLibrary} from '../../dev/sampleData/seedLongTextLibrary';
 import {exportBackup, shareBackup} from '../../src/actions/exportBackup';
 import {deleteJob} from '../../src/actions/jobs';
+import {createTestServices} from '../support/createTestLibrary';
 import {createPhotoLibrary} from '../support/photoLibrary';
 import {
   exportArchive,
@@ -39,6 +42,17 @@ test('writes the flat lists and nothing that belongs to the phone', async () => 
     'annotations businessProfile checklistItems clients commonNotes issues jobs photoMetadata photoPairs properties reports roomTemplates rooms schemaVersion',
   );
   expect(data.jobs[0]).not.toHaveProperty('rooms');
+});
+
+test.each([
+  ['the longest texts', seedLongTextLibrary],
+  ['a job at every limit', seedFullJob],
+])('writes a backup that imports for %s', async (_, seedLibrary) => {
+  const library = await seedLibrary(createTestServices());
+
+  const imported = await importArchive(await exportArchive(library));
+
+  expect(imported.store.getState().jobs).toEqual(library.store.getState().jobs);
 });
 
 test('names the file by its date', async () => {

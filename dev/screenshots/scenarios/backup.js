@@ -82,6 +82,16 @@ export const scenarios = [
     run: ({page}) => page.getByText('Back up').waitFor(),
   },
   {
+    name: 'backup-unsaved-changes',
+    seed: seedTwelveJobs,
+    async run({page, services}) {
+      await page.getByText('Back up').waitFor();
+      services.faults.setDiskFull(true);
+      await pressButton(page, 'Close');
+      await page.getByText('aren’t saved yet').waitFor();
+    },
+  },
+  {
     name: 'backup-overview',
     seed: seedSampleLibrary,
     run: ({navigate}) => navigate('Backup'),
@@ -113,6 +123,19 @@ export const scenarios = [
     },
   },
   {
+    name: 'backup-export-done-unreadable-record',
+    async seed(services) {
+      const {files, jobs} = await seedSampleLibrary(services);
+      await services.keyValueStorage.setMany({
+        [`${files.datasetId}/jobs/${jobs.olderSent.id}`]: '{',
+      });
+    },
+    run(app) {
+      app.services.shareService.setNextOutcome('completed');
+      return startExport(app, 'Backup exported');
+    },
+  },
+  {
     name: 'backup-export-no-space',
     seed: seedSampleLibrary,
     run(app) {
@@ -137,7 +160,7 @@ export const scenarios = [
     run: app => startImport(app, 'Replace all data?'),
   },
   {
-    name: 'backup-import-confirm-missing-file',
+    name: 'backup-import-confirm-warnings',
     seed: seedEmptyLibrary,
     run: app =>
       startImport(
@@ -148,6 +171,13 @@ export const scenarios = [
             ...data.businessProfile,
             logoUri: 'photos/absent.png',
           },
+          annotations: [
+            {
+              photoUri: data.photoMetadata[0].uri,
+              jobId: data.photoMetadata[0].jobId,
+              shapes: [{type: 'star'}],
+            },
+          ],
         })),
       ),
   },

@@ -14,12 +14,12 @@ export function BackupOverview({onExport, onImport}) {
   return (
     <>
       <ScreenScrollView>
-        <BackupStatusCard />
         <EmptyState
           icon={Archive}
           title={t('backup.introTitle')}
           message={t('backup.introMessage')}
         />
+        <BackupStatusCard />
       </ScreenScrollView>
       <ActionPanel>
         <Button icon={Upload} label={t('backup.export')} onPress={onExport} />

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
+import {useLayout} from '../../components/useLayout';
 import {spacing} from '../../theme';
 
 function Cell({variant = 'bodyStrong', color, children}) {
@@ -16,7 +17,29 @@ function Cell({variant = 'bodyStrong', color, children}) {
 /** Compares two results of `countRecords`. Without `currentCounts` it has one column. */
 export function CountsTable({currentCounts, incomingCounts}) {
   const {t} = useTranslation();
+  const {hasLargeText} = useLayout();
   const labelKey = currentCounts ? 'countsLabel' : 'incomingCountLabel';
+  const rows = Object.entries(incomingCounts).map(([key, incoming]) => {
+    const row = {
+      name: t(`backup.counts.${key}`),
+      current: currentCounts?.[key],
+      incoming,
+    };
+    return {...row, label: t(`backup.replace.${labelKey}`, row)};
+  });
+
+  // Large text would break a five-digit count inside its column.
+  if (hasLargeText) {
+    return (
+      <Card style={styles.table}>
+        {rows.map(({name, label}) => (
+          <AppText key={name} variant="detail">
+            {label}
+          </AppText>
+        ))}
+      </Card>
+    );
+  }
   return (
     <Card style={styles.table}>
       <View aria-hidden style={styles.row}>
@@ -30,28 +53,20 @@ export function CountsTable({currentCounts, incomingCounts}) {
           {t('backup.replace.inBackup')}
         </Cell>
       </View>
-      {Object.entries(incomingCounts).map(([key, incoming]) => {
-        const name = t(`backup.counts.${key}`);
-        const current = currentCounts?.[key];
-        return (
-          <View
-            key={key}
-            accessible
-            role="group"
-            aria-label={t(`backup.replace.${labelKey}`, {
-              name,
-              current,
-              incoming,
-            })}
-            style={styles.row}>
-            <AppText variant="detail" style={styles.name}>
-              {name}
-            </AppText>
-            {currentCounts && <Cell color="textMuted">{current}</Cell>}
-            <Cell color="textStrong">{incoming}</Cell>
-          </View>
-        );
-      })}
+      {rows.map(({name, current, incoming, label}) => (
+        <View
+          key={name}
+          accessible
+          role="group"
+          aria-label={label}
+          style={styles.row}>
+          <AppText variant="detail" style={styles.name}>
+            {name}
+          </AppText>
+          {currentCounts && <Cell color="textMuted">{current}</Cell>}
+          <Cell color="textStrong">{incoming}</Cell>
+        </View>
+      ))}
     </Card>
   );
 }
