@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {sizes, spacing} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {useLayout} from './useLayout';
 
 /**
  * @param {boolean} props.isModal Shows Close instead of Back.
@@ -15,9 +16,9 @@ import {IconButton} from './IconButton';
 export function Header({title, subtitle, isModal = false, onBack, children}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {hasLargeText} = useLayout();
   const textProps = {
     align: 'center',
-    numberOfLines: 1,
     maxFontSizeMultiplier: sizes.maxHeadingFontScale,
   };
   return (
@@ -33,12 +34,17 @@ export function Header({title, subtitle, isModal = false, onBack, children}) {
             role="heading"
             variant="title"
             color="textStrong"
+            numberOfLines={hasLargeText ? 2 : 1}
             {...textProps}>
             {title}
           </AppText>
         )}
         {Boolean(subtitle) && (
-          <AppText variant="caption" color="textMuted" {...textProps}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            {...textProps}>
             {subtitle}
           </AppText>
         )}

@@ -36,7 +36,6 @@ export function ReorderScrollView(scrollViewProps) {
         <ScreenScrollView
           {...scrollViewProps}
           ref={scrollViewRef}
-          scrollEventThrottle={16}
           onScroll={({nativeEvent}) => {
             offsetRef.current = nativeEvent.contentOffset.y;
           }}

@@ -1,7 +1,8 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {readableColumn, spacing} from '../theme';
+import {FormScrollView} from './FormScrollView';
 
 /** The padded body of a screen. It keeps a readable width on a tablet unless `isFullWidth`. */
 export function ScreenScrollView({
@@ -11,8 +12,7 @@ export function ScreenScrollView({
 }) {
   const insets = useSafeAreaInsets();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       style={styles.scrollView}
       contentContainerStyle={[
         styles.content,

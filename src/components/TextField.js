@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import {useState} from 'react';
+import {useContext, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 
 import {colors, fonts, radius, sizes, spacing, typography} from '../theme';
 import {AppText} from './AppText';
+import {FieldRevealContext} from './FormScrollView';
 import {Icon} from './Icon';
 
 const UNCORRECTED = {autoCapitalize: 'none', autoCorrect: false};
@@ -42,8 +43,23 @@ export function TextField({
 }) {
   const {t} = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useRef(null);
+  const fieldReveal = useContext(FieldRevealContext);
+
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    fieldReveal?.setFocusedFrame(frameRef.current);
+    return () => fieldReveal?.setFocusedFrame(null);
+  }, [fieldReveal, isFocused]);
+
   return (
-    <View style={[styles.field, style]}>
+    <View
+      ref={frameRef}
+      collapsable={false}
+      onLayout={fieldReveal?.revealFocusedFrame}
+      style={[styles.field, style]}>
       {!isLabelHidden && (
         <View style={styles.labelRow}>
           <AppText variant="label" style={styles.rowText}>

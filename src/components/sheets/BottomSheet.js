@@ -1,13 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AccessibilityInfo,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {AccessibilityInfo, Pressable, StyleSheet, View} from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -18,6 +12,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors, radius, readableColumn, sizes, spacing} from '../../theme';
 import {AppText} from '../AppText';
+import {FormScrollView} from '../FormScrollView';
 import {IconButton} from '../IconButton';
 import {useAndroidBack} from '../useAndroidBack';
 import {useBottomInset} from '../useBottomInset';
@@ -96,12 +91,11 @@ export function BottomSheet({title, onDismiss, footer, children}) {
             onPress={dismiss}
           />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           style={styles.body}
           contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </View>

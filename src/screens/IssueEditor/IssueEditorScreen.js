@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {ActionPanel} from '../../components/ActionPanel';
 import {Banner} from '../../components/Banner';
@@ -12,7 +12,6 @@ import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {useSheets} from '../../components/sheets/useSheets';
-import {useFieldReveal} from '../../components/useFieldReveal';
 import {MAX_COUNT_PER_JOB} from '../../domain/limits';
 import {useRetainedSelector} from '../../hooks/useRetainedSelector';
 import {selectJob} from '../../store/selectors';
@@ -29,7 +28,6 @@ export function IssueEditorScreen({route}) {
   const job = useRetainedSelector(state => selectJob(state, jobId));
   const form = useIssueForm(job, params);
   const {draft, isNew, storedIssue, setFields} = form;
-  const {scrollViewProps, frameProps, inputProps} = useFieldReveal();
   const limit = MAX_COUNT_PER_JOB.issues;
   const isOverLimit = !storedIssue && job.issues.length >= limit;
 
@@ -59,9 +57,7 @@ export function IssueEditorScreen({route}) {
           />
         )}
       </Header>
-      <ScreenScrollView
-        contentContainerStyle={styles.content}
-        {...scrollViewProps}>
+      <ScreenScrollView contentContainerStyle={styles.content}>
         {isOverLimit && <Banner message={t('limits.issues', {limit})} />}
         <IssueTypeField
           value={draft.type}
@@ -74,16 +70,15 @@ export function IssueEditorScreen({route}) {
           style={styles.checkbox}
         />
         {!isOverLimit && <IssuePhotoField job={job} form={form} />}
-        <View {...frameProps}>
-          <FormField
-            control={form.control}
-            name="description"
-            multiline
-            label={t('issueEditor.description')}
-            placeholder={t('issueEditor.descriptionPlaceholder')}
-            {...inputProps}
-          />
-        </View>
+
+        <FormField
+          control={form.control}
+          name="description"
+          multiline
+          label={t('issueEditor.description')}
+          placeholder={t('issueEditor.descriptionPlaceholder')}
+        />
+
         {job.rooms.length > 0 && (
           <RoomField
             job={job}

@@ -13,11 +13,10 @@ import {useNoteDraft} from './useNoteDraft';
 
 /**
  * Owns the draft, so that a keystroke renders nothing else.
- * `frameProps` and `inputProps` come from `useFieldReveal`.
  * @param props.ref Receives `allowLeaving()` (see `useDiscardGuard`) and
  *   `confirmLeaving()`, which resolves to false when the user keeps an unsaved draft.
  */
-export function NoteSection({ref, room, frameProps, inputProps}) {
+export function NoteSection({ref, room}) {
   const {t} = useTranslation();
   const {openSheet} = useSheets();
   const confirmDiscard = useConfirmDiscard();
@@ -39,7 +38,7 @@ export function NoteSection({ref, room, frameProps, inputProps}) {
   }
 
   return (
-    <View style={styles.section} {...frameProps}>
+    <View style={styles.section}>
       <SectionHeader
         title={t('roomDetail.note.title')}
         action={{
@@ -55,7 +54,6 @@ export function NoteSection({ref, room, frameProps, inputProps}) {
         value={text}
         onChangeText={changeText}
         errorMessage={errorMessage}
-        {...inputProps}
       />
     </View>
   );

@@ -16,7 +16,6 @@ import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {useSheets} from '../../components/sheets/useSheets';
-import {useFieldReveal} from '../../components/useFieldReveal';
 import {useLayout} from '../../components/useLayout';
 import {PHOTO_SLOTS} from '../../domain/schemas';
 import {usePhotoActions} from '../../hooks/usePhotoActions';
@@ -36,7 +35,6 @@ export function RoomEditor({job, room}) {
   const {width, isLandscape} = useLayout();
   const {openMenu} = useSheets();
   const {pickPhotosForRoom} = usePhotoActions(job.id);
-  const {scrollViewProps, ...noteReveal} = useFieldReveal();
   const noteRef = useRef(null);
   const getRoomMenuItems = useRoomMenuItems(job, () => {
     noteRef.current.allowLeaving();
@@ -80,8 +78,7 @@ export function RoomEditor({job, room}) {
       </Header>
       <ScreenScrollView
         isFullWidth
-        contentContainerStyle={hasTwoColumns ? styles.columns : styles.column}
-        {...scrollViewProps}>
+        contentContainerStyle={hasTwoColumns ? styles.columns : styles.column}>
         <View style={hasTwoColumns && styles.photoColumn}>
           <PairSection
             jobId={job.id}
@@ -91,7 +88,7 @@ export function RoomEditor({job, room}) {
         </View>
         <View style={hasTwoColumns && styles.textColumn}>
           <ChecklistSection job={job} room={room} />
-          <NoteSection ref={noteRef} room={room} {...noteReveal} />
+          <NoteSection ref={noteRef} room={room} />
           <RoomIssues job={job} room={room} />
         </View>
       </ScreenScrollView>
