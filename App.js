@@ -34,8 +34,9 @@ export function App({services, navigationRef}) {
               <PurchaseLifecycle {...purchaseUpdates} />
               <ErrorBoundary>
                 <SheetProvider>
-                  <AppNavigator ref={navigationRef} />
-                  <StorageBanner />
+                  <StorageBanner>
+                    <AppNavigator ref={navigationRef} />
+                  </StorageBanner>
                 </SheetProvider>
               </ErrorBoundary>
             </LibraryProvider>

@@ -1,7 +1,11 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {
+  SafeAreaInsetsContext,
+  SafeAreaView,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 
 import {Banner} from '../components/Banner';
@@ -10,41 +14,53 @@ import {useLibrary} from '../hooks/useLibrary';
 import {selectStorageStatus} from '../store/selectors';
 import {readableColumn, spacing} from '../theme';
 
-/** Reports unsaved changes or unreadable records below every screen. */
-export function StorageBanner() {
+/** Returns the props of the banner to show, or null. */
+function useStorageNotice() {
   const {t} = useTranslation();
   const {flushState} = useLibrary();
   const {writeFailure, unreadableRecordCount} =
     useSelector(selectStorageStatus);
   const [isDismissed, setIsDismissed] = useState(false);
 
-  if (!writeFailure && (unreadableRecordCount === 0 || isDismissed)) {
-    return null;
+  if (writeFailure) {
+    return {
+      tone: 'danger',
+      message: t(
+        writeFailure === 'diskFull'
+          ? 'storage.writeFailedDiskFull'
+          : 'storage.writeFailed',
+      ),
+      action: {
+        label: t('common.tryAgain'),
+        onPress: () => flushState().catch(showErrorToast),
+      },
+    };
   }
+  if (unreadableRecordCount > 0 && !isDismissed) {
+    return {
+      message: t('storage.unreadableRecords', {count: unreadableRecordCount}),
+      onDismiss: () => setIsDismissed(true),
+    };
+  }
+  return null;
+}
+
+/** Reports unsaved changes or unreadable records below `children`, and then takes over their bottom inset. */
+export function StorageBanner({children}) {
+  const notice = useStorageNotice();
+  const insets = useSafeAreaInsets();
+  const insetsAboveBanner = useMemo(() => ({...insets, bottom: 0}), [insets]);
   return (
-    <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.frame}>
-      {writeFailure ? (
-        <Banner
-          tone="danger"
-          message={t(
-            writeFailure === 'diskFull'
-              ? 'storage.writeFailedDiskFull'
-              : 'storage.writeFailed',
-          )}
-          action={{
-            label: t('common.tryAgain'),
-            onPress: () => flushState().catch(showErrorToast),
-          }}
-        />
-      ) : (
-        <Banner
-          message={t('storage.unreadableRecords', {
-            count: unreadableRecordCount,
-          })}
-          onDismiss={() => setIsDismissed(true)}
-        />
+    <>
+      <SafeAreaInsetsContext value={notice ? insetsAboveBanner : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+      {notice && (
+        <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.frame}>
+          <Banner {...notice} />
+        </SafeAreaView>
       )}
-    </SafeAreaView>
+    </>
   );
 }
 

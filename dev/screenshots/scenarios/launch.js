@@ -6,6 +6,17 @@ import {seedEmptyLibrary} from '../../sampleData/seedEmptyLibrary';
 
 export const scenarios = [
   {
+    name: 'launch-unreadable-record',
+    async seed(services) {
+      const {files} = await seedEmptyLibrary(services);
+      await services.keyValueStorage.setMany({
+        [`${files.datasetId}/jobs/damaged`]: '{',
+      });
+    },
+    run: ({page}) =>
+      page.getByText('1 saved item couldn’t be opened').waitFor(),
+  },
+  {
     name: 'launch-read-error',
     seed: ({faults}) => faults.setReadError(true),
     run: ({page}) => page.getByRole('button', {name: 'Try again'}).waitFor(),
