@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {radius, spacing} from '../theme';
+import {joinDetails} from '../utils/joinDetails';
 import {AppText} from './AppText';
 import {ISSUE_TYPE_APPEARANCE} from './issueTypeAppearance';
 import {ListRow} from './ListRow';
@@ -33,7 +34,7 @@ export function IssueRow({issue, roomName, photoUri, onPress, style}) {
           color="textMuted"
           numberOfLines={2}
           style={styles.details}>
-          {details.join(' · ')}
+          {joinDetails(details)}
         </AppText>
       )}
     </ListRow>

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {hasAnyPhoto} from '../domain/photoPairs';
 import {getMissingPhotoCount} from '../domain/progress';
 import {spacing} from '../theme';
 import {AppText} from './AppText';
@@ -18,9 +19,7 @@ const MIN_INLINE_ACTION_WIDTH = 360;
 
 function useCardLayout(job) {
   const {width, isWide, hasLargeText} = useLayout();
-  const hasPhotos = job.photoPairs.some(
-    pair => pair.beforeUri || pair.afterUri,
-  );
+  const hasPhotos = job.photoPairs.some(hasAnyPhoto);
   const isLarge = isWide || (job.status === 'draft' && hasPhotos);
   const hasSpareWidth = width >= MIN_INLINE_ACTION_WIDTH && !hasLargeText;
   return {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {getOrderedPairs} from '../domain/photoPairs';
+import {getOrderedPairs, hasAnyPhoto} from '../domain/photoPairs';
 import {getPhoto} from '../domain/photos';
 import {PHOTO_SLOTS} from '../domain/schemas';
 import {radius, spacing} from '../theme';
@@ -15,7 +15,7 @@ function getLeadPhotoUris(job) {
   const pairs = getOrderedPairs(job);
   const leadPair =
     pairs.find(pair => pair.beforeUri && pair.afterUri) ??
-    pairs.find(pair => pair.beforeUri || pair.afterUri);
+    pairs.find(hasAnyPhoto);
   return PHOTO_SLOTS.map(
     slot => getPhoto(job, {pairId: leadPair?.id, slot})?.displayedUri,
   );

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
 import {t} from '../languages/i18n';
+import {clamp} from '../utils/clamp';
+import {sumBy} from '../utils/collections';
 import {nameSchema} from './fieldSchemas';
 import {MAX_ANNOTATION_POINTS, MAX_ANNOTATION_SHAPES} from './limits';
 
@@ -41,7 +43,7 @@ const shapeSchema = v.variant('type', [
 ]);
 
 function countPoints(shapes) {
-  return shapes.reduce((count, shape) => count + shape.points.length, 0);
+  return sumBy(shapes, shape => shape.points.length);
 }
 
 /** The shapes of one photo. */
@@ -57,8 +59,9 @@ export const shapesSchema = v.pipe(
 );
 
 function toCoordinate(fraction) {
-  const clamped = Math.min(1, Math.max(0, fraction));
-  return Math.round(clamped * COORDINATE_STEPS) / COORDINATE_STEPS;
+  return (
+    Math.round(clamp(fraction, 0, 1) * COORDINATE_STEPS) / COORDINATE_STEPS
+  );
 }
 
 /** Converts a position on a photo shown at `size` to a point, which stays inside the photo. */

@@ -2,6 +2,10 @@ import {mergeFields, updateById, updateWhere} from '../utils/collections';
 import {createId} from '../utils/createId';
 import {labelSchema, parseInput} from './fieldSchemas';
 
+export function hasAnyPhoto(pair) {
+  return Boolean(pair.beforeUri || pair.afterUri);
+}
+
 export function getRoomPairs(job, roomId) {
   return job.photoPairs.filter(pair => pair.roomId === roomId);
 }

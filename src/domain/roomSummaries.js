@@ -1,4 +1,5 @@
 import {groupBy} from '../utils/collections';
+import {hasAnyPhoto} from './photoPairs';
 import {countDoneItems, countFilledSlots} from './progress';
 
 function groupByRoom(records) {
@@ -19,7 +20,7 @@ export function getRoomSummaries(job) {
     const pairs = getPairs(room);
     return {
       room,
-      pair: pairs.find(pair => pair.beforeUri || pair.afterUri) ?? pairs[0],
+      pair: pairs.find(hasAnyPhoto) ?? pairs[0],
       pairCount: pairs.length,
       missingBeforeCount: pairs.length - countFilledSlots(pairs, 'before'),
       missingAfterCount: pairs.length - countFilledSlots(pairs, 'after'),

@@ -1,6 +1,7 @@
 import {countDoneItems} from '../domain/progress';
 import {t} from '../languages/i18n';
 import {splitIntoBatches} from '../utils/collections';
+import {joinDetails} from '../utils/joinDetails';
 import {createCoverHeaderBlocks} from './blocks/coverHeader';
 import {CHIP_SIZE, layOutIssueChip} from './blocks/details';
 import {createCoverPairBlock} from './blocks/pairs';
@@ -75,7 +76,7 @@ function createIssueSummaryBlock(issue, {area}) {
   ];
   const text = stackElements([
     layOutText(summary, {style: 'body', width}),
-    layOutText(details.filter(Boolean).join(' · '), {
+    layOutText(joinDetails(details), {
       style: 'detail',
       width,
       className: 'muted',

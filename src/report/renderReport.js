@@ -1,4 +1,5 @@
 import {t} from '../languages/i18n';
+import {joinDetails} from '../utils/joinDetails';
 import {alignElements, layOutText} from './blocks/text';
 import {buildCoverSections, createContentsBlocks} from './cover';
 import {formatPoints, getContentArea, PAPER_SIZES} from './geometry';
@@ -45,10 +46,7 @@ function layOutFooterText(content, {area, reportNumber}) {
     formatReportName(reportNumber),
     content.propertyLabel,
   ];
-  return layOutText(
-    shortenText(parts.filter(Boolean).join(' · '), options),
-    options,
-  );
+  return layOutText(shortenText(joinDetails(parts), options), options);
 }
 
 function renderPage(blocks, {footerText, pageNumber, pageCount}) {

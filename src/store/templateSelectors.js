@@ -1,13 +1,16 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {groupBy} from '../utils/collections';
+import {compareStrings} from '../utils/sorting';
 
 /**
  * Generated identifiers start with their creation time and sort before
  * `starter-`, so the user's own records come first, then the starter content.
  */
 function sortById(collection) {
-  return Object.values(collection).sort((a, b) => (a.id < b.id ? -1 : 1));
+  return Object.values(collection).sort((first, second) =>
+    compareStrings(first.id, second.id),
+  );
 }
 
 export const selectRoomTemplates = createSelector(

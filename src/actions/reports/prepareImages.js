@@ -3,6 +3,7 @@ import {buildReportContent} from '../../report/content';
 import {getImageBudget, LOGO_ENCODING} from '../../report/imageBudget';
 import {assertNotCancelled} from '../../utils/cancellation';
 import {UserError} from '../../utils/UserError';
+import {sumBy} from '../../utils/collections';
 
 /** Each report of progress renders the screen, whose cost grows with the job. */
 const MAX_PROGRESS_STEP_COUNT = 50;
@@ -17,10 +18,7 @@ async function copyImages(
   );
   const copies = new Map();
   let remainingBytes = imageBytes;
-  let remainingPrintCount = [...printCounts.values()].reduce(
-    (sum, count) => sum + count,
-    0,
-  );
+  let remainingPrintCount = sumBy([...printCounts], ([, count]) => count);
 
   if (content.logoUri) {
     const logo = await imageCache.getCopy(content.logoUri, {

@@ -1,14 +1,11 @@
+import {clamp} from '../../utils/clamp';
+import {sumBy} from '../../utils/collections';
+
 const EDGE_HEIGHT = 72;
 /** In pixels per millisecond. */
 const MAX_SCROLL_SPEED = 1;
 
-function clamp(value, min, max) {
-  return Math.min(max, Math.max(min, value));
-}
-
-function sumValues(values) {
-  return values.reduce((sum, value) => sum + value, 0);
-}
+const sumValues = values => sumBy(values, value => value);
 
 /** Counts the rows whose middle lies within `distance`; `heights` starts at the nearest row. */
 function countPassedRows(heights, distance) {

@@ -1,5 +1,7 @@
 import {t} from '../../languages/i18n';
+import {clamp} from '../../utils/clamp';
 import {formatDate, splitCaptureTime} from '../../utils/dates';
+import {joinDetails} from '../../utils/joinDetails';
 import {fitInside, formatPoints, formatSize} from '../geometry';
 import {markup} from '../markup';
 import {layOutText, stackElements} from './text';
@@ -25,7 +27,7 @@ function formatCaption(photo, visitDate) {
   if (photo.isFromLibrary) {
     parts.push(t('report.fromLibrary'));
   }
-  return parts.join(' · ');
+  return joinDetails(parts);
 }
 
 /** Centres the image at `size`. With `object-fit`, a cropped JPEG would be embedded uncompressed. */
@@ -84,5 +86,5 @@ export function layOutFigure(photo, {slot, frame}, {images, visitDate}) {
 
 export function getFrameRatio(photo, images) {
   const {width, height} = images.get(photo.uri);
-  return Math.min(MAX_FRAME_RATIO, Math.max(MIN_FRAME_RATIO, width / height));
+  return clamp(width / height, MIN_FRAME_RATIO, MAX_FRAME_RATIO);
 }

@@ -1,4 +1,5 @@
 import {PHOTO_SLOTS} from '../../domain/schemas';
+import {clamp} from '../../utils/clamp';
 import {fitInside, fitOutside, formatPoints} from '../geometry';
 import {markup} from '../markup';
 import {
@@ -143,10 +144,7 @@ export function createCoverPairBlock(pair, freeHeight, {area, images}) {
     slot => width / getFrameRatio(pair[slot], images),
   );
   return createGrowableBlock(layOutBlock, {
-    minHeight: Math.min(
-      preferred,
-      Math.max(min, Math.floor(freeHeight - COVER_PAIR_GAP)),
-    ),
+    minHeight: clamp(Math.floor(freeHeight - COVER_PAIR_GAP), min, preferred),
     maxHeight: Math.max(
       preferred,
       Math.min(MAX_PAIR_HEIGHT, ...uncroppedHeights),

@@ -1,4 +1,5 @@
 import {toPosition} from '../../domain/annotations';
+import {sumBy} from '../../utils/collections';
 import {getUnit} from './shapeGeometry';
 
 const FONT_SIZE_UNITS = 4;
@@ -22,10 +23,10 @@ const CHARACTER_WIDTHS = [
 const FULL_CHARACTER_WIDTH = 1.2;
 
 function estimateWidth(text) {
-  return Array.from(text).reduce((total, character) => {
+  return sumBy(Array.from(text), character => {
     const entry = CHARACTER_WIDTHS.find(({pattern}) => pattern.test(character));
-    return total + (entry?.width ?? FULL_CHARACTER_WIDTH);
-  }, 0);
+    return entry?.width ?? FULL_CHARACTER_WIDTH;
+  });
 }
 
 /** Breaks at spaces, and inside a word only when it is wider than a line. */

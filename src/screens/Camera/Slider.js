@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTouchDrag} from '../../components/useTouchDrag';
 import {colors, radius, sizes} from '../../theme';
+import {clamp} from '../../utils/clamp';
 
 const THUMB_SIZE = 22;
 const ACTION_STEPS = {increment: 0.1, decrement: -0.1};
@@ -11,7 +12,7 @@ const ACTIONS = Object.keys(ACTION_STEPS).map(name => ({name}));
 /** Sets a `value` from 0 to 1 by dragging, tapping or a screen reader's adjust gesture. */
 export function Slider({label, value, onChange}) {
   const [width, setWidth] = useState(0);
-  const changeValue = next => onChange(Math.min(1, Math.max(0, next)));
+  const changeValue = next => onChange(clamp(next, 0, 1));
   const followTouch = ({x}) =>
     changeValue((x - THUMB_SIZE / 2) / (width - THUMB_SIZE));
   const dragProps = useTouchDrag({onStart: followTouch, onMove: followTouch});

@@ -15,6 +15,7 @@ import {getPhoto, getPhotoOwner} from '../../domain/photos';
 import {useDisplayUri} from '../../hooks/useLibrary';
 import {useServices} from '../../hooks/useServices';
 import {colors, radius} from '../../theme';
+import {joinDetails} from '../../utils/joinDetails';
 import {BeforePhotoOverlay} from './BeforePhotoOverlay';
 
 const DEFAULT_FRAME_ASPECT_RATIO = 4 / 3;
@@ -31,13 +32,11 @@ function getLabelText(t, {job, target, isRetaking}) {
       number: roomPairs.indexOf(pair) + 1,
       total: roomPairs.length,
     });
-  return [
+  return joinDetails([
     isRetaking && t('camera.retake'),
     t(`common.slot.${target.slot}`),
     pair.label || position,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 /** The whole frame that is saved. `ref` has `capturePhoto()`, which also blinks the frame. */

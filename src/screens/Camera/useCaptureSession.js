@@ -2,14 +2,13 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useStore} from 'react-redux';
 
-import {editJob} from '../../actions/jobs';
 import {saveLibraryPhoto} from '../../actions/libraryPhotos';
 import {saveCameraPhoto} from '../../actions/photos';
 import {showToast} from '../../components/toast';
 import {getPhotoRoomName} from '../../domain/photoDescriptions';
 import {addPhotoPair} from '../../domain/photoPairs';
+import {useEditJob} from '../../hooks/useEditJob';
 import {usePickLibraryPhotos} from '../../hooks/usePickLibraryPhotos';
-import {useRunAction} from '../../hooks/useRunAction';
 import {selectJob} from '../../store/selectors';
 import {createTaskQueue} from '../../utils/createTaskQueue';
 import {getUserMessage} from '../../utils/UserError';
@@ -31,7 +30,7 @@ export function useCaptureSession(job, scope) {
   const {t} = useTranslation();
   const store = useStore();
   const dispatch = useDispatch();
-  const runAction = useRunAction();
+  const {applyEdit} = useEditJob(job.id);
   const pickLibraryPhotos = usePickLibraryPhotos();
   const [enqueueShot] = useState(createTaskQueue);
   const [session, setSession] = useState(INITIAL_SESSION);
@@ -90,7 +89,7 @@ export function useCaptureSession(job, scope) {
 
   function addPair(roomId) {
     setSessionFields({isRetaking: false});
-    runAction(editJob(jobId, current => addPhotoPair(current, {roomId})));
+    applyEdit(addPhotoPair, {roomId});
   }
 
   const currentTarget = getCurrentTarget(job, session, scope);

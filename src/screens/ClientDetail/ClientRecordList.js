@@ -12,6 +12,7 @@ import {useJobCardProps} from '../../hooks/useJobCardProps';
 import {spacing} from '../../theme';
 import {groupBy, indexById} from '../../utils/collections';
 import {formatDate} from '../../utils/dates';
+import {joinDetails} from '../../utils/joinDetails';
 
 const getEntryKey = ({job, property}) =>
   job ? `job:${job.id}` : `property:${property.id}`;
@@ -36,7 +37,7 @@ function PropertyRow({property, jobCount}) {
       }
       style={styles.row}>
       <AppText variant="caption" color="accentText" style={styles.counts}>
-        {counts.filter(Boolean).join(' · ')}
+        {joinDetails(counts)}
       </AppText>
     </ListRow>
   );

@@ -12,6 +12,7 @@ import {getDisplayedSlotUri} from '../../domain/photos';
 import {PHOTO_SLOTS} from '../../domain/schemas';
 import {useDisplayUri} from '../../hooks/useLibrary';
 import {spacing} from '../../theme';
+import {joinDetails} from '../../utils/joinDetails';
 
 const WINDOW_HEIGHT_SHARE = 0.65;
 
@@ -40,7 +41,7 @@ export function JobPhotoSheet({job, roomId, onClose}) {
   function renderPhoto({item}) {
     const {room, pair, slot} = item;
     const slotName = t(`common.slot.${slot}`);
-    const name = [room.name, pair.label].filter(Boolean).join(' · ');
+    const name = joinDetails([room.name, pair.label]);
     return (
       <View style={styles.option}>
         <Touchable

@@ -18,7 +18,7 @@ import {
 import {PHOTO_SLOTS} from '../../domain/schemas';
 import {useTickAll} from '../../hooks/useTickAll';
 import {sizes, spacing} from '../../theme';
-import {joinDetails} from './joinDetails';
+import {joinNonBreakingDetails} from '../../utils/joinDetails';
 
 function ProgressMeter({name, done, total}) {
   const {t} = useTranslation();
@@ -111,7 +111,7 @@ export function JobSummary({job}) {
             />
           )}
           <AppText variant="detail" color="textMuted">
-            {joinDetails(counts)}
+            {joinNonBreakingDetails(counts)}
           </AppText>
         </View>
         {checklistItems.length > 0 && <TickAllControl job={job} />}

@@ -9,7 +9,7 @@ import {Touchable} from '../../components/Touchable';
 import {useLayout} from '../../components/useLayout';
 import {PHOTO_SLOTS} from '../../domain/schemas';
 import {spacing} from '../../theme';
-import {joinDetails} from './joinDetails';
+import {joinNonBreakingDetails} from '../../utils/joinDetails';
 import {SlotThumbnail} from './SlotThumbnail';
 
 /** Takes one result of `getRoomSummaries` as its props, so it renders only when its room changes. */
@@ -48,7 +48,7 @@ export const RoomCard = memo(function RoomCard({
         </AppText>
         {details.length > 0 && (
           <AppText variant="detail" color="textMuted">
-            {joinDetails(details)}
+            {joinNonBreakingDetails(details)}
           </AppText>
         )}
       </Touchable>

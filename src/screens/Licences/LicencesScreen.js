@@ -9,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {useSheets} from '../../components/sheets/useSheets';
 import {spacing} from '../../theme';
 // Written by `npm run generate-licences`.
+import {joinDetails} from '../../utils/joinDetails';
 import licences from './licences.json';
 import {LicenceSheet} from './LicenceSheet';
 
@@ -35,9 +36,7 @@ export function LicencesScreen() {
         renderItem={entry => (
           <ListRow
             title={entry.name}
-            subtitle={[entry.version, entry.licence]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinDetails([entry.version, entry.licence])}
             onPress={() => openSheet(LicenceSheet, entry)}
             style={styles.row}
           />

@@ -11,6 +11,7 @@ import {useTranslation} from 'react-i18next';
 import {OptionCard} from '../../components/OptionCard';
 import {countChecklistItems} from '../../domain/templates';
 import {formatDayHeading} from '../../utils/dates';
+import {joinDetails} from '../../utils/joinDetails';
 
 const NAMED_ROOM_COUNT = 2;
 
@@ -38,7 +39,7 @@ function describeSource({key, type, visitDate, structure: {title, rooms}}, t) {
       return {
         icon: Copy,
         title: t('newJob.rooms.previousJob'),
-        subtitle: `${formatDayHeading(visitDate)} · ${roomCount}`,
+        subtitle: joinDetails([formatDayHeading(visitDate), roomCount]),
       };
     case 'savedLayout':
       return {
@@ -51,7 +52,7 @@ function describeSource({key, type, visitDate, structure: {title, rooms}}, t) {
       const itemCount = t('templates.itemCount', {count});
       const icon =
         STARTER_TEMPLATE_ICONS.get(key.split('-').at(-1)) ?? LayoutList;
-      return {icon, title, subtitle: `${roomCount} · ${itemCount}`};
+      return {icon, title, subtitle: joinDetails([roomCount, itemCount])};
     }
     default:
       return {

@@ -15,6 +15,7 @@ import {useRunAction} from '../../hooks/useRunAction';
 import {selectPropertyJobs} from '../../store/listSelectors';
 import {selectClient, selectProperty} from '../../store/selectors';
 import {selectRoomTemplates} from '../../store/templateSelectors';
+import {joinDetails} from '../../utils/joinDetails';
 import {RoomSourceCard} from './RoomSourceCard';
 import {StepHeading} from './StepHeading';
 
@@ -86,7 +87,7 @@ export function RoomsStep({propertyId, selectedKey, onSelect, onCreate}) {
       <ScreenScrollView>
         <StepHeading
           title={t('newJob.rooms.title')}
-          subtitle={`${client.name} · ${property.label}`}
+          subtitle={joinDetails([client.name, property.label])}
         />
         {sources
           .filter(source => !isInTemplateSection(source))

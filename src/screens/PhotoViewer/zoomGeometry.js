@@ -1,10 +1,7 @@
+import {clamp} from '../../utils/clamp';
+
 const MAX_SCALE = 5;
 export const UNZOOMED = {scale: 1, x: 0, y: 0};
-
-function clamp(value, minimum, maximum) {
-  'worklet';
-  return Math.min(maximum, Math.max(minimum, value));
-}
 
 /** Keeps a photo of `size` from being moved further than its edges allow within `bounds`. */
 export function clampZoom({scale, x, y}, {size, bounds}) {

@@ -7,6 +7,7 @@ import {ListRow} from '../../components/ListRow';
 import {useLayout} from '../../components/useLayout';
 import {formatReportName} from '../../report/message';
 import {formatDate} from '../../utils/dates';
+import {joinDetails} from '../../utils/joinDetails';
 
 /** In a narrower window the recipient's address needs the icon's space. */
 const MIN_WIDTH_WITH_ICON = 360;
@@ -36,7 +37,7 @@ export function ReportRow({report, onPress}) {
         {delivery}
       </AppText>
       <AppText variant="caption" color="textMuted" style={styles.details}>
-        {details.filter(Boolean).join(' · ')}
+        {joinDetails(details)}
       </AppText>
     </ListRow>
   );

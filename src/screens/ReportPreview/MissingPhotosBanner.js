@@ -3,24 +3,21 @@ import Camera from 'lucide-react-native/icons/camera';
 import Eraser from 'lucide-react-native/icons/eraser';
 import {useTranslation} from 'react-i18next';
 
-import {editJob} from '../../actions/jobs';
 import {Banner} from '../../components/Banner';
 import {useSheets} from '../../components/sheets/useSheets';
-import {deletePhotoPairs} from '../../domain/photoPairs';
+import {deletePhotoPairs, hasAnyPhoto} from '../../domain/photoPairs';
 import {getMissingPhotoCount, getPairsMissingSlot} from '../../domain/progress';
 import {PHOTO_SLOTS} from '../../domain/schemas';
-import {useRunAction} from '../../hooks/useRunAction';
+import {useEditJob} from '../../hooks/useEditJob';
 
 function getEmptyPairIds(job) {
-  return job.photoPairs
-    .filter(pair => !pair.beforeUri && !pair.afterUri)
-    .map(pair => pair.id);
+  return job.photoPairs.filter(pair => !hasAnyPhoto(pair)).map(pair => pair.id);
 }
 
 export function MissingPhotosBanner({job}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const runAction = useRunAction();
+  const {applyEdit} = useEditJob(job.id);
   const {openMenu} = useSheets();
   const count = getMissingPhotoCount(job.photoPairs);
   if (count === 0) {
@@ -43,10 +40,8 @@ export function MissingPhotosBanner({job}) {
   }
 
   const removeEmptyPairs = () =>
-    runAction(
-      editJob(job.id, current =>
-        deletePhotoPairs(current, {pairIds: getEmptyPairIds(current)}),
-      ),
+    applyEdit(current =>
+      deletePhotoPairs(current, {pairIds: getEmptyPairIds(current)}),
     );
 
   const showChoices = () =>

@@ -15,6 +15,7 @@ import {useRunAction} from '../../hooks/useRunAction';
 import {useServices} from '../../hooks/useServices';
 import {formatReportName} from '../../report/message';
 import {formatDate} from '../../utils/dates';
+import {joinDetails} from '../../utils/joinDetails';
 import {ShareAgainPanel} from './ShareAgainPanel';
 import {UnavailablePdf} from './UnavailablePdf';
 import {useStoredPdf} from './useStoredPdf';
@@ -51,7 +52,7 @@ export function ReportViewerScreen({navigation, route}) {
     <Screen>
       <Header
         title={formatReportName(report.reportNumber)}
-        subtitle={details.filter(Boolean).join(' · ')}>
+        subtitle={joinDetails(details)}>
         <IconButton
           icon={Trash}
           label={t('reportViewer.delete.action')}
