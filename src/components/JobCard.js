@@ -14,14 +14,11 @@ import {StatusChip} from './StatusChip';
 import {Touchable} from './Touchable';
 import {useLayout} from './useLayout';
 
-/** Below this window width, a button beside the text leaves too little of it. */
-const MIN_INLINE_ACTION_WIDTH = 360;
-
 function useCardLayout(job) {
-  const {width, isWide, hasLargeText} = useLayout();
+  const {isNarrow, isWide, hasLargeText} = useLayout();
   const hasPhotos = job.photoPairs.some(hasAnyPhoto);
   const isLarge = isWide || (job.status === 'draft' && hasPhotos);
-  const hasSpareWidth = width >= MIN_INLINE_ACTION_WIDTH && !hasLargeText;
+  const hasSpareWidth = !isNarrow && !hasLargeText;
   return {
     isLarge,
     isActionInline: !isLarge && hasSpareWidth && job.status === 'sent',

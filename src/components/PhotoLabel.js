@@ -1,9 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, radius, spacing} from '../theme';
+import {colors, radius, sizes, spacing} from '../theme';
 import {AppText} from './AppText';
-
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 /** A translucent pill in the top left corner of a photo. */
 export function PhotoLabel({text, isHighlighted = false}) {
@@ -13,7 +11,7 @@ export function PhotoLabel({text, isHighlighted = false}) {
         variant="captionStrong"
         color={isHighlighted ? 'onAccent' : 'textStrong'}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={sizes.maxPhotoTextFontScale}
         style={styles.text}>
         {text}
       </AppText>

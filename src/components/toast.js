@@ -4,7 +4,7 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ToastManager, {Toast} from 'toastify-react-native';
 
-import {readableColumn, spacing} from '../theme';
+import {readableColumn, shadows, spacing} from '../theme';
 import {getUserMessage} from '../utils/UserError';
 import {Banner} from './Banner';
 
@@ -76,5 +76,5 @@ export function showErrorToast(error) {
 
 const styles = StyleSheet.create({
   frame: {...readableColumn, paddingHorizontal: spacing.lg},
-  toast: {boxShadow: '0 6px 24px rgba(0, 0, 0, 0.6)'},
+  toast: {boxShadow: shadows.floating},
 });

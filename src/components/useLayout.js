@@ -14,6 +14,7 @@ export function useLayout() {
   return {
     width,
     height,
+    isNarrow: width < sizes.narrowBreakpoint,
     isWide,
     isLandscape: width > height,
     isShort: height < SHORT_HEIGHT,

@@ -1,4 +1,5 @@
 import {generatePDF} from 'react-native-html-to-pdf';
+import {reportColors} from '../theme';
 import {moveToCache} from './moveToCache';
 import {runWrite} from './writeErrors';
 
@@ -9,7 +10,7 @@ async function generatePdf({html, width, height}) {
     width,
     height,
     padding: 0,
-    bgColor: '#FFFFFF',
+    bgColor: reportColors.paper,
     shouldPrintBackgrounds: true,
   });
   return moveToCache(filePath);

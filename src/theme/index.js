@@ -29,6 +29,7 @@ export const colors = {
   photoBorder: 'rgba(255, 255, 255, 0.24)',
   controlBorder: '#808080',
   paper: '#FFFFFF',
+  shadow: '#000000',
 };
 
 /** The colours of annotation marks, each with the colour of a label's text on it. */
@@ -56,6 +57,24 @@ export const reportColors = {
   },
 };
 
+/** The drawing on Unlock depicts white paper and photos rather than the app's surfaces. */
+export const illustrationColors = {
+  ink: reportColors.text,
+  mutedInk: '#C3CAC6',
+  brand: reportColors.accent,
+  panel: '#EAF4EF',
+  flag: '#F6C9C5',
+  stain: '#6B4F2A',
+  wall: '#E4EEEA',
+  tiles: '#CFE6EA',
+  sky: '#9AD3F0',
+  floor: '#D9B382',
+  cabinet: '#3F8F74',
+  worktop: '#33403B',
+  sofa: '#5C86B8',
+  cushion: '#F4C95D',
+};
+
 /** Each weight is its own family, named as its file, which both platforms resolve. */
 export const fonts = {
   regular: 'PlusJakartaSans-Regular',
@@ -79,15 +98,19 @@ export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 
 export const radius = {thumbnail: 8, card: 12, sheet: 24, full: 999};
 
+export const shadows = {floating: '0 6px 24px rgba(0, 0, 0, 0.6)'};
+
 export const sizes = {
   touchTarget: 48,
   mainButton: 56,
   icon: 20,
   largeIcon: 24,
+  narrowBreakpoint: 360,
   wideBreakpoint: 600,
   readableWidth: 640,
   maxFontScale: 2,
   maxHeadingFontScale: 1.5,
+  maxPhotoTextFontScale: 1.3,
 };
 
 /** Foreground and background tokens of chips, banners and icon tiles. */

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import {radius, sizes, spacing} from '../../theme';
+import {radius, shadows, sizes, spacing} from '../../theme';
 import {Icon} from '../Icon';
 
 export const ROW_GAP = spacing.sm;
@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   dragged: {
     zIndex: 1,
     borderRadius: radius.card,
-    boxShadow: '0 6px 24px rgba(0, 0, 0, 0.6)',
+    boxShadow: shadows.floating,
   },
   handle: {
     width: sizes.touchTarget,

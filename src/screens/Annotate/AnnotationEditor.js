@@ -17,13 +17,11 @@ import {showErrorToast} from '../../components/toast';
 import {SHAPE_COLORS, SHAPE_TYPES} from '../../domain/annotations';
 import {nameSchema} from '../../domain/fieldSchemas';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
-import {spacing} from '../../theme';
+import {sizes, spacing} from '../../theme';
 import {AnnotationControls} from './AnnotationControls';
 import {DrawingCanvas} from './DrawingCanvas';
 import {PhotoFlattener} from './PhotoFlattener';
 import {useShapeHistory} from './useShapeHistory';
-
-const MAX_HINT_FONT_SCALE = 1.3;
 
 /** @param {string} props.uri The display URI of the original photo. */
 export function AnnotationEditor({jobId, target, uri, photoSize, savedShapes}) {
@@ -149,7 +147,7 @@ export function AnnotationEditor({jobId, target, uri, photoSize, savedShapes}) {
           color="textMuted"
           align="center"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+          maxFontSizeMultiplier={sizes.maxPhotoTextFontScale}
           style={styles.hint}>
           {t(`annotate.hints.${tool}`)}
         </AppText>

@@ -2,12 +2,12 @@ import {memo} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import Svg, {G, Path, Rect, Text} from 'react-native-svg';
 
-import {fonts, markColors} from '../../theme';
+import {colors, fonts, markColors} from '../../theme';
 import {getLabelLayout} from './labelLayout';
 import {getShapePath, getStrokeWidth} from './shapeGeometry';
 
 /** A faint dark edge keeps a white or yellow mark visible on a pale wall. */
-const EDGE = {color: '#000000', opacity: 0.28, widthRatio: 1.45};
+const EDGE = {color: colors.shadow, opacity: 0.28, widthRatio: 1.45};
 const LABEL_RADIUS_RATIO = 0.4;
 
 function Stroke({shape, size}) {

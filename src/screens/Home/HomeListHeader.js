@@ -19,14 +19,13 @@ const SHORTCUTS = [
   {routeName: 'ReportHistory', labelKey: 'home.reports', icon: FileCheck},
 ];
 
-/** Below this window width, three shortcuts fit one line only with the icon above the label. */
-const MIN_INLINE_ICON_WIDTH = 360;
-
 /** What scrolls above the jobs: the shortcuts, then any notice. */
 export function HomeListHeader() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {width, hasLargeText} = useLayout();
+  const {isNarrow, hasLargeText} = useLayout();
+  // In a narrow window, three shortcuts fit one line only with the icon above the label.
+  const isIconInline = !isNarrow || hasLargeText;
   return (
     <View style={styles.header}>
       <ButtonRow>
@@ -34,11 +33,7 @@ export function HomeListHeader() {
           <Card
             key={routeName}
             onPress={() => navigation.navigate(routeName)}
-            style={[
-              styles.shortcut,
-              (width >= MIN_INLINE_ICON_WIDTH || hasLargeText) &&
-                styles.inlineShortcut,
-            ]}>
+            style={[styles.shortcut, isIconInline && styles.inlineShortcut]}>
             <Icon icon={icon} color="accent" size={18} />
             <AppText variant="label">{t(labelKey)}</AppText>
           </Card>

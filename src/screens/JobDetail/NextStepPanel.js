@@ -10,13 +10,10 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {useLayout} from '../../components/useLayout';
 import {countFilledSlots, getNextStep} from '../../domain/progress';
 
-/** Below this width, the two full labels do not fit side by side. */
-const FULL_LABEL_WIDTH = 360;
-
 export function NextStepPanel({job, onAddRoom}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {width} = useLayout();
+  const {isNarrow} = useLayout();
   const nextStep = getNextStep(job);
   const previewLabel = t('jobDetail.nextStep.preview');
   const openPreview = () =>
@@ -57,11 +54,7 @@ export function NextStepPanel({job, onAddRoom}) {
         <Button
           variant="secondary"
           aria-label={previewLabel}
-          label={
-            width < FULL_LABEL_WIDTH
-              ? t('jobDetail.previewShort')
-              : previewLabel
-          }
+          label={isNarrow ? t('jobDetail.previewShort') : previewLabel}
           onPress={openPreview}
         />
         <Button

@@ -8,7 +8,7 @@ import {Touchable} from '../../components/Touchable';
 import {getDisplayedSlotUri} from '../../domain/photos';
 import {useDisplayUri} from '../../hooks/useLibrary';
 import {usePhotoActions} from '../../hooks/usePhotoActions';
-import {colors, radius, spacing} from '../../theme';
+import {colors, radius, sizes, spacing} from '../../theme';
 
 /**
  * Opens the camera when the slot of `pair` is empty, and the room otherwise.
@@ -50,7 +50,7 @@ export function SlotThumbnail({
           <AppText
             variant="captionStrong"
             color="textStrong"
-            maxFontSizeMultiplier={1.3}>
+            maxFontSizeMultiplier={sizes.maxPhotoTextFontScale}>
             {missingCount > 1 ? missingCount : '!'}
           </AppText>
         </View>

@@ -26,11 +26,10 @@ import {usePhotoActions} from '../../hooks/usePhotoActions';
 import {usePhotoSize} from '../../hooks/usePhotoSize';
 import {useRetainedSelector} from '../../hooks/useRetainedSelector';
 import {selectJob} from '../../store/selectors';
-import {colors} from '../../theme';
+import {colors, sizes} from '../../theme';
 import {ZoomablePhoto} from './ZoomablePhoto';
 
 const VERSIONS = ['annotated', 'original'];
-const MAX_CAPTION_FONT_SCALE = 1.3;
 
 function PhotoArea({uri, label, size, isUnreadable}) {
   const {t} = useTranslation();
@@ -100,7 +99,7 @@ export function PhotoViewerScreen({navigation, route}) {
           variant="detail"
           color="textMuted"
           align="center"
-          maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
+          maxFontSizeMultiplier={sizes.maxPhotoTextFontScale}>
           {captureText}
         </AppText>
       )}

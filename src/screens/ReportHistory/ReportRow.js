@@ -9,12 +9,11 @@ import {formatReportName} from '../../report/message';
 import {formatDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/joinDetails';
 
-/** In a narrower window the recipient's address needs the icon's space. */
-const MIN_WIDTH_WITH_ICON = 360;
-
 export function ReportRow({report, onPress}) {
   const {t} = useTranslation();
-  const {width, hasLargeText} = useLayout();
+  const {isNarrow, hasLargeText} = useLayout();
+  // Otherwise the recipient's address needs the icon's space.
+  const hasIcon = !isNarrow && !hasLargeText;
   const {clientName, propertyLabel, recipientEmail, sentAt} = report;
   const delivery = recipientEmail
     ? t('reportHistory.sentTo', {recipient: recipientEmail})
@@ -25,9 +24,7 @@ export function ReportRow({report, onPress}) {
   ];
   return (
     <ListRow
-      icon={
-        width >= MIN_WIDTH_WITH_ICON && !hasLargeText ? FileCheck : undefined
-      }
+      icon={hasIcon ? FileCheck : undefined}
       tone="accent"
       title={propertyLabel || t('report.name')}
       subtitle={clientName}

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Circle, Ellipse, G, Path, Rect, Text} from 'react-native-svg';
 
-import {colors, fonts} from '../../../theme';
-import {palette} from './palette';
+import {colors, fonts, illustrationColors} from '../../../theme';
 
 const PHOTO_SIZE = 60;
 const PHOTO_GAP = 4;
@@ -12,18 +11,25 @@ export const SPARKLE_PATH = 'M0-5Q.8-.8 5 0 .8 .8 0 5-.8 .8-5 0-.8-.8 0-5Z';
 function Kitchen() {
   return (
     <>
-      <Rect width={60} height={52} fill={palette.wall} />
-      <Rect y={24} width={60} height={10} fill={palette.tiles} />
+      <Rect width={60} height={52} fill={illustrationColors.wall} />
+      <Rect y={24} width={60} height={10} fill={illustrationColors.tiles} />
       <Rect x={34} y={6} width={21} height={20} rx={1} fill={colors.paper} />
-      <Path d="M36 8h8v16h-8zM45 8h8v16h-8z" fill={palette.sky} />
-      <Rect y={35} width={60} height={17} fill={palette.cabinet} />
+      <Path d="M36 8h8v16h-8zM45 8h8v16h-8z" fill={illustrationColors.sky} />
+      <Rect y={35} width={60} height={17} fill={illustrationColors.cabinet} />
       <Rect x={7} y={35} width={18} height={17} fill={colors.paper} />
-      <Rect x={9} y={40} width={14} height={9} rx={1} fill={palette.worktop} />
-      <Rect y={33} width={60} height={2.5} fill={palette.worktop} />
+      <Rect
+        x={9}
+        y={40}
+        width={14}
+        height={9}
+        rx={1}
+        fill={illustrationColors.worktop}
+      />
+      <Rect y={33} width={60} height={2.5} fill={illustrationColors.worktop} />
       <Path
         d="M42 36v16M39 39v4M45 39v4M46 33v-4a2 2 0 0 0-4 0"
         fill="none"
-        stroke={palette.worktop}
+        stroke={illustrationColors.worktop}
         strokeWidth={0.9}
       />
     </>
@@ -33,14 +39,38 @@ function Kitchen() {
 function LivingRoom() {
   return (
     <>
-      <Rect width={60} height={52} fill={palette.wall} />
+      <Rect width={60} height={52} fill={illustrationColors.wall} />
       <Rect x={22} y={16} width={17} height={11} rx={1} fill={colors.paper} />
-      <Path d="m24 25 4-6 3 4 2-2 4 4z" fill={palette.cabinet} />
-      <Rect x={12} y={32} width={36} height={14} rx={3} fill={palette.sofa} />
-      <Rect x={8} y={39} width={44} height={11} rx={3} fill={palette.sofa} />
-      <Rect x={16} y={35} width={9} height={7} rx={2} fill={palette.cushion} />
+      <Path d="m24 25 4-6 3 4 2-2 4 4z" fill={illustrationColors.cabinet} />
+      <Rect
+        x={12}
+        y={32}
+        width={36}
+        height={14}
+        rx={3}
+        fill={illustrationColors.sofa}
+      />
+      <Rect
+        x={8}
+        y={39}
+        width={44}
+        height={11}
+        rx={3}
+        fill={illustrationColors.sofa}
+      />
+      <Rect
+        x={16}
+        y={35}
+        width={9}
+        height={7}
+        rx={2}
+        fill={illustrationColors.cushion}
+      />
       <Rect x={35} y={35} width={9} height={7} rx={2} fill={colors.paper} />
-      <Path d="M12 50h2v2h-2zM46 50h2v2h-2z" fill={palette.worktop} />
+      <Path
+        d="M12 50h2v2h-2zM46 50h2v2h-2z"
+        fill={illustrationColors.worktop}
+      />
     </>
   );
 }
@@ -49,7 +79,7 @@ const ROOMS = {kitchen: Kitchen, livingRoom: LivingRoom};
 
 function Stains() {
   return (
-    <G fill={palette.stain}>
+    <G fill={illustrationColors.stain}>
       <Rect width={PHOTO_SIZE} height={PHOTO_SIZE} opacity={0.32} />
       <G opacity={0.55}>
         <Ellipse cx={20} cy={56} rx={9} ry={2} />
@@ -78,7 +108,11 @@ function RoomPhoto({roomName, slot, x}) {
   const isBefore = slot === 'before';
   return (
     <G transform={`translate(${x} 0)`}>
-      <Rect width={PHOTO_SIZE} height={PHOTO_SIZE} fill={palette.floor} />
+      <Rect
+        width={PHOTO_SIZE}
+        height={PHOTO_SIZE}
+        fill={illustrationColors.floor}
+      />
       <Room />
       {isBefore ? <Stains /> : <Sparkles />}
       <Rect
@@ -87,7 +121,7 @@ function RoomPhoto({roomName, slot, x}) {
         width={28}
         height={9}
         rx={4.5}
-        fill={isBefore ? palette.ink : palette.brand}
+        fill={isBefore ? illustrationColors.ink : illustrationColors.brand}
       />
       <Text
         x={17}
