@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 
 import {deleteJob, editJob} from '../../src/actions/jobs';
-import {selectNextReportNumber} from '../../src/actions/reports/reportSelectors';
 import {deleteReport} from '../../src/actions/reports/storedReports';
 import {deleteRoom, setRoomNote} from '../../src/domain/rooms';
+import {selectNextReportNumber} from '../../src/store/reportSelectors';
 import {createReportLibrary, runDuringMail} from '../support/reportLibrary';
 
 const addNote = ({store, jobId}) =>

@@ -6,8 +6,9 @@ import {MAX_LOGO_BYTES} from '../domain/limits';
 import {businessProfileSchema} from '../domain/schemas';
 import {t} from '../languages/i18n';
 import {selectBusinessProfile} from '../store/selectors';
-import {isDiskFullError, UserError} from '../utils/UserError';
+import {UserError} from '../utils/UserError';
 import {commitChanges} from './commitChanges';
+import {resizeIfReadable} from './resizeIfReadable';
 
 /** PNG keeps transparency. 600 px prints a 50 mm logo at 300 dpi. */
 const STORED_LOGO = {maxEdge: 600, quality: 100, format: 'png'};
@@ -19,16 +20,16 @@ async function resizeLogo(imageProcessor, {path, size}) {
       {userMessage: t('businessProfile.logo.tooLarge')},
     );
   }
-  try {
-    return await imageProcessor.resizeImage({sourcePath: path, ...STORED_LOGO});
-  } catch (cause) {
-    throw isDiskFullError(cause)
-      ? cause
-      : new UserError(`Cannot decode logo ${path}`, {
-          userMessage: t('businessProfile.logo.unreadable'),
-          cause,
-        });
+  const image = await resizeIfReadable(imageProcessor, {
+    sourcePath: path,
+    ...STORED_LOGO,
+  });
+  if (!image) {
+    throw new UserError(`Cannot decode logo ${path}`, {
+      userMessage: t('businessProfile.logo.unreadable'),
+    });
   }
+  return image;
 }
 
 /**

@@ -1,8 +1,8 @@
 // These are plain functions, not thunks, because the recovery screen has no store.
 import {assertFreeSpace} from '../backup/assertFreeSpace';
 import {BackupError} from '../backup/BackupError';
-import {getHighestReportNumber} from '../backup/buildRecords';
 import {extractFiles, readBackup} from '../backup/readBackup';
+import {getHighestReportNumber} from '../domain/reports';
 import {
   activateDataset,
   getDatasetDirectory,

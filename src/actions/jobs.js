@@ -66,6 +66,14 @@ export const editJob =
     );
   };
 
+/** A change of status is not an edit, so it bypasses `editJob`. */
+export const markJobReady = jobId => async (dispatch, getState) => {
+  const job = selectJob(getState(), jobId);
+  if (job?.status === 'draft') {
+    await dispatch(commitChanges({jobs: {[jobId]: {...job, status: 'ready'}}}));
+  }
+};
+
 /** Returns the changes that delete `jobs` with their annotations. Their sent reports stay. */
 export function getJobDeletions(state, jobs) {
   return {

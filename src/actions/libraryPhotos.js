@@ -9,9 +9,10 @@ import {getRoom} from '../domain/rooms';
 import {t} from '../languages/i18n';
 import {selectJob} from '../store/selectors';
 import {createId} from '../utils/createId';
-import {isDiskFullError, UserError} from '../utils/UserError';
+import {UserError} from '../utils/UserError';
 import {editJob} from './jobs';
 import {storePhoto} from './photos';
+import {resizeIfReadable} from './resizeIfReadable';
 
 /** A JPEG's EXIF segment is at most 64 KiB and near the start of the file. */
 const EXIF_RANGE = {position: 0, length: 128 * 1024};
@@ -37,19 +38,15 @@ async function readCaptureTime(fileSystem, path) {
  * strips its GPS position. Resolves to `storePhoto` options, or null when unreadable.
  */
 async function prepareLibraryPhoto({fileSystem, imageProcessor}, sourcePath) {
-  try {
-    const {path} = await imageProcessor.resizeImage({
-      sourcePath,
-      ...STORED_PHOTO,
-    });
-    const capturedAt = await readCaptureTime(fileSystem, sourcePath);
-    return {path, capturedAt, captureSource: 'library'};
-  } catch (error) {
-    if (isDiskFullError(error)) {
-      throw error;
-    }
+  const image = await resizeIfReadable(imageProcessor, {
+    sourcePath,
+    ...STORED_PHOTO,
+  });
+  if (!image) {
     return null;
   }
+  const capturedAt = await readCaptureTime(fileSystem, sourcePath);
+  return {path: image.path, capturedAt, captureSource: 'library'};
 }
 
 /** Never rejects: the system empties the cache eventually. */

@@ -1,19 +1,13 @@
 import {JOB_LIST_NAMES} from '../domain/jobs';
 import {assertJobWithinLimits, MAX_RECORD_BYTES} from '../domain/limits';
 import {pruneMetadata} from '../domain/photos';
+import {getHighestReportNumber} from '../domain/reports';
 import {groupBy, indexById} from '../utils/collections';
 import {assertReferences} from './assertReferences';
 import {BackupError} from './BackupError';
 import {forEachWithYield} from './forEachWithYield';
 
 const hasText = record => record.text !== '';
-
-export function getHighestReportNumber(reports) {
-  return reports.reduce(
-    (highest, {reportNumber}) => Math.max(highest, reportNumber ?? 0),
-    0,
-  );
-}
 
 function assertRecordSize(record, location) {
   const size = new TextEncoder().encode(JSON.stringify(record)).length;

@@ -1,6 +1,9 @@
-import {createTemporaryDirectory} from '../../store/temporaryFiles';
+import {
+  createTemporaryDirectory,
+  removeTemporaryDirectory,
+} from '../../store/temporaryFiles';
 import {createId} from '../../utils/createId';
-import {isDiskFullError} from '../../utils/UserError';
+import {resizeIfReadable} from '../resizeIfReadable';
 
 /** Holds the downscaled copies of one report's images, and its other temporary files. */
 export function createImageCache({services, files}) {
@@ -16,21 +19,12 @@ export function createImageCache({services, files}) {
     return `${directory}/${createId()}.${extension}`;
   }
 
-  async function resizeImage(uri, encoding) {
-    try {
-      const sourcePath = files.getPath(uri);
-      return await imageProcessor.resizeImage({sourcePath, ...encoding});
-    } catch (error) {
-      if (isDiskFullError(error)) {
-        throw error;
-      }
-      return null;
-    }
-  }
-
   async function createCopy(uri, {encodings, maxBytes}) {
     for (const [index, encoding] of encodings.entries()) {
-      const image = await resizeImage(uri, encoding);
+      const image = await resizeIfReadable(imageProcessor, {
+        sourcePath: files.getPath(uri),
+        ...encoding,
+      });
       if (!image) {
         return null;
       }
@@ -44,10 +38,9 @@ export function createImageCache({services, files}) {
     }
   }
 
-  /** Never rejects: a later launch removes a directory that remains. */
   async function dispose() {
     if (directory) {
-      await fileSystem.remove(directory).catch(() => {});
+      await removeTemporaryDirectory(fileSystem, directory);
     }
   }
 

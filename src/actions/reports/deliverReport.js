@@ -1,6 +1,9 @@
 import {getReportFileName, getReportMessage} from '../../report/message';
 import {selectBusinessProfile} from '../../store/selectors';
-import {createTemporaryDirectory} from '../../store/temporaryFiles';
+import {
+  createTemporaryDirectory,
+  removeTemporaryDirectory,
+} from '../../store/temporaryFiles';
 import {assertNotCancelled} from '../../utils/cancellation';
 
 async function openChannel(
@@ -51,7 +54,7 @@ export const deliverReport =
       return result;
     } finally {
       if (result?.outcome !== 'completed') {
-        await fileSystem.remove(directory).catch(() => {});
+        await removeTemporaryDirectory(fileSystem, directory);
       }
     }
   };

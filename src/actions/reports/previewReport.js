@@ -2,8 +2,6 @@ import {Buffer} from 'buffer';
 
 import {estimateTextBytes} from '../../report/imageBudget';
 import {renderReport} from '../../report/renderReport';
-import {selectJob} from '../../store/selectors';
-import {commitChanges} from '../commitChanges';
 
 /**
  * Writes the pages of a prepared report as an HTML file in `imageCache`.
@@ -29,11 +27,3 @@ export const writePreview =
     await fileSystem.writeBase64(htmlPath, bytes.toString('base64'));
     return {htmlPath, pageCount, estimatedBytes};
   };
-
-/** A change of status is not an edit, so it bypasses `editJob`. */
-export const markJobReady = jobId => async (dispatch, getState) => {
-  const job = selectJob(getState(), jobId);
-  if (job?.status === 'draft') {
-    await dispatch(commitChanges({jobs: {[jobId]: {...job, status: 'ready'}}}));
-  }
-};

@@ -1,15 +1,12 @@
 import {FREE_SEND_LIMIT, getSendAccess} from '../../domain/entitlement';
 import {t} from '../../languages/i18n';
+import {selectNextReportNumber} from '../../store/reportSelectors';
 import {selectAppSettings, selectEntitlement} from '../../store/selectors';
 import {createId} from '../../utils/createId';
 import {UserError} from '../../utils/UserError';
 import {commitChanges} from '../commitChanges';
 import {deliverReport} from './deliverReport';
-import {
-  selectNextReportNumber,
-  selectRepeatedReport,
-  selectReportSource,
-} from './reportSelectors';
+import {selectRepeatedReport, selectReportSource} from './sendSelectors';
 import {hasStoredPdf} from './storedReports';
 import {writeReportPdf} from './writeReportPdf';
 

@@ -1,9 +1,12 @@
 import {t} from '../../languages/i18n';
+import {
+  selectNextReportNumber,
+  selectReport,
+} from '../../store/reportSelectors';
 import {selectClient, selectJob} from '../../store/selectors';
 import {UserError} from '../../utils/UserError';
 import {commitChanges} from '../commitChanges';
 import {deliverReport} from './deliverReport';
-import {selectNextReportNumber, selectReport} from './reportSelectors';
 
 export const hasStoredPdf =
   ({pdfUri}) =>

@@ -6,7 +6,7 @@ import {UserError} from '../../utils/UserError';
 import {createImageCache} from './createImageCache';
 import {prepareImages} from './prepareImages';
 import {printPdf} from './printPdf';
-import {selectReportNumber, selectReportSource} from './reportSelectors';
+import {selectReportNumber, selectReportSource} from './sendSelectors';
 
 const MAX_PRINT_COUNT = 3;
 const REPRINT_TARGET_BYTES = MAX_PDF_BYTES * 0.8;

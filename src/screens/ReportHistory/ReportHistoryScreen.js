@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {selectSortedReports} from '../../actions/reports/reportSelectors';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {GroupedList} from '../../components/GroupedList';
@@ -15,6 +14,7 @@ import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {SearchField} from '../../components/SearchField';
 import {useSearch} from '../../hooks/useSearch';
 import {formatReportName} from '../../report/message';
+import {selectSortedReports} from '../../store/reportSelectors';
 import {selectJob} from '../../store/selectors';
 import {spacing} from '../../theme';
 import {groupBy} from '../../utils/collections';

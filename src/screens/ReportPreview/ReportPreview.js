@@ -8,7 +8,7 @@ import {StyleSheet} from 'react-native';
 import {
   selectRepeatedReport,
   selectReportNumber,
-} from '../../actions/reports/reportSelectors';
+} from '../../actions/reports/sendSelectors';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';

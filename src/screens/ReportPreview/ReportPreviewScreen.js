@@ -3,12 +3,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 
-import {
-  selectLastReport,
-  selectReportSource,
-} from '../../actions/reports/reportSelectors';
+import {selectReportSource} from '../../actions/reports/sendSelectors';
 import {useBusinessProfile} from '../../hooks/useBusinessProfile';
 import {useFocusedSelector} from '../../hooks/useFocusedSelector';
+import {selectLastReport} from '../../store/reportSelectors';
 import {PreviewProblem} from './PreviewProblem';
 import {ReportPreview} from './ReportPreview';
 

@@ -1,8 +1,9 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
+import {markJobReady} from '../../actions/jobs';
 import {prepareImages} from '../../actions/reports/prepareImages';
-import {markJobReady, writePreview} from '../../actions/reports/previewReport';
+import {writePreview} from '../../actions/reports/previewReport';
 
 /** Prepares the images once for each content; a new status or a resized shot does not repeat it. */
 function usePreparedReport(source, imageCache) {

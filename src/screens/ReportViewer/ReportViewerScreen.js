@@ -2,7 +2,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {selectReport} from '../../actions/reports/reportSelectors';
 import {deleteReport} from '../../actions/reports/storedReports';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
@@ -14,6 +13,7 @@ import {useRetainedSelector} from '../../hooks/useRetainedSelector';
 import {useRunAction} from '../../hooks/useRunAction';
 import {useServices} from '../../hooks/useServices';
 import {formatReportName} from '../../report/message';
+import {selectReport} from '../../store/reportSelectors';
 import {formatDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/joinDetails';
 import {ShareAgainPanel} from './ShareAgainPanel';
