@@ -14,7 +14,7 @@ export const findMissing = (label, actual, expected) =>
     .filter(item => !actual.includes(item))
     .map(item => `${label}: missing ${item}`);
 
-export const findUnexpected = (label, actual, expected) =>
+const findUnexpected = (label, actual, expected) =>
   actual
     .filter(item => !expected.includes(item))
     .map(item => `${label}: unexpected ${item}`);

@@ -7,16 +7,9 @@ import {Card} from './Card';
 import {IconButton} from './IconButton';
 
 /** A card that shows a record in full, with a button that edits it. */
-export function SummaryCard({
-  leading,
-  title,
-  editLabel,
-  onEdit,
-  style,
-  children,
-}) {
+export function SummaryCard({leading, title, editLabel, onEdit, children}) {
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <View style={styles.titleRow}>
         {leading}
         <AppText

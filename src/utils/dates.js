@@ -14,7 +14,7 @@ export function toCalendarDate(moment) {
 
 /**
  * @param {string} isoDate A calendar date, which is never shifted, or a timestamp, shown in local time.
- * @param {'short' | 'long' | 'month' | 'weekday' | 'weekdayAndYear'} patternName
+ * @param {string} patternName A key of `dates.patterns` in src/languages.
  */
 export function formatDate(isoDate, patternName) {
   return format(parseISO(isoDate), t(`dates.patterns.${patternName}`));

@@ -4,7 +4,6 @@ export const common = {
   cancel: 'Cancel',
   clearSearch: 'Clear search',
   close: 'Close',
-  delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
   loading: 'Loading',

@@ -23,8 +23,6 @@ import {ReportRow} from './ReportRow';
 
 const MIN_SEARCHABLE_COUNT = 6;
 
-const getReportId = report => report.id;
-
 const getSearchTexts = report => [
   report.clientName,
   report.propertyLabel,
@@ -81,7 +79,7 @@ export function ReportHistoryScreen({navigation, route}) {
     return (
       <GroupedList
         groups={groups}
-        getItemKey={getReportId}
+
         formatTitle={date =>
           date === UNDATED ? t('reportHistory.undated') : formatDayHeading(date)
         }
