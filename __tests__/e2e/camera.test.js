@@ -1,6 +1,7 @@
 import {takePhotos} from '../../dev/automation/photoSteps';
 import {getOrderedPairs} from '../../src/domain/photoPairs';
 import {countFilledSlots} from '../../src/domain/progress';
+import {getRoom} from '../../src/domain/rooms';
 import {listUnresizedUris} from '../../src/domain/unresizedPhotos';
 import {holdResizing} from '../support/photoLibrary';
 import {waitUntil} from './support/launchApp';
@@ -88,15 +89,24 @@ test('Skip leaves a slot empty', async () => {
   expect(await finishWithPhotos(app, 2)).toEqual([null, 1, 2]);
 });
 
-test('Add pair takes another shot in the room just photographed', async () => {
-  const app = await launchCamera({roomNames: ['Kitchen', 'Bathroom']});
-  await takePhotos(app.page, 1);
+test.each([
+  ['Another in Kitchen', ['Kitchen', 'Kitchen', 'Bathroom']],
+  ['Add pair', ['Kitchen', 'Bathroom', 'Bathroom']],
+])(
+  'after the Kitchen shot, "%s" gives shots of %j',
+  async (buttonName, expectedRoomNames) => {
+    const app = await launchCamera({roomNames: ['Kitchen', 'Bathroom']});
+    await takePhotos(app.page, 1);
 
-  await app.pressButton('Add pair');
-  await app.pressButton('Kitchen');
+    await app.pressButton(buttonName);
 
-  expect(await finishWithPhotos(app, 2)).toEqual([1, 2, 3]);
-});
+    expect(await finishWithPhotos(app, 2)).toEqual([1, 2, 3]);
+    const job = await app.readJob();
+    expect(
+      getOrderedPairs(job).map(pair => getRoom(job, pair.roomId).name),
+    ).toEqual(expectedRoomNames);
+  },
+);
 
 test('a failed save is reported and the camera stays on that slot', async () => {
   const app = await launchCamera({roomNames: ['Kitchen']});

@@ -57,7 +57,7 @@ export const camera = {
   keepPhoto: 'Keep',
   skip: 'Skip',
   addPair: 'Add pair',
-  addPairTitle: 'Another photo in which room?',
+  addPairToRoom: 'Another in {{name}}',
   torch: 'Torch',
   overlayOpacity: 'Before photo overlay',
   saving: 'Saving',

@@ -5,8 +5,9 @@ import {Image, StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
-import {colors, radius, spacing} from '../../theme';
+import {spacing} from '../../theme';
 import {Slider} from './Slider';
+import {viewfinderPill} from './viewfinderPill';
 
 const INITIAL_OPACITY = 0.35;
 const MAX_LABEL_FONT_SCALE = 1.2;
@@ -70,20 +71,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  pill: {
-    position: 'absolute',
-    bottom: spacing.md,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    width: 280,
-    maxWidth: '92%',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.md,
-    borderRadius: radius.full,
-    borderWidth: 1,
-    borderColor: colors.photoBorder,
-    backgroundColor: colors.photoOverlay,
-  },
+  pill: {...viewfinderPill, width: 280, paddingRight: spacing.md},
 });

@@ -7,10 +7,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useSheets} from '../../components/sheets/useSheets';
 import {useLayout} from '../../components/useLayout';
-import {getPhoto, getPhotoOwner} from '../../domain/photos';
-import {getRoom} from '../../domain/rooms';
+import {getPhoto} from '../../domain/photos';
 import {useDisplayUri} from '../../hooks/useLibrary';
 import {spacing} from '../../theme';
 import {CameraButton} from './CameraButton';
@@ -28,32 +26,10 @@ export function CameraControls({
   onShutterPress,
 }) {
   const {t} = useTranslation();
-  const {openMenu} = useSheets();
   const getDisplayUri = useDisplayUri();
   const insets = useSafeAreaInsets();
   const {isLandscape, isShort} = useLayout();
   const {currentTarget, lastTarget, isRetaking, isEnding} = session;
-
-  /** After a room's last shot the camera has moved on, but the cleaner may still stand in that room. */
-  function addPair() {
-    const roomIds = new Set(
-      [lastTarget, currentTarget]
-        .filter(Boolean)
-        .map(target => getPhotoOwner(job, target).roomId),
-    );
-    if (roomIds.size === 1) {
-      session.addPair(...roomIds);
-      return;
-    }
-    openMenu({
-      title: t('camera.addPairTitle'),
-      items: [...roomIds].map(roomId => ({
-        label: getRoom(job, roomId).name,
-        icon: Plus,
-        onPress: () => session.addPair(roomId),
-      })),
-    });
-  }
 
   const lastPhoto = lastTarget && getPhoto(job, lastTarget);
   const groupStyle = [styles.group, (!isLandscape || isShort) && styles.row];
@@ -98,7 +74,7 @@ export function CameraControls({
               icon={Plus}
               label={t('camera.addPair')}
               isDisabled={isEnding}
-              onPress={addPair}
+              onPress={() => session.addPair(currentTarget)}
             />
             <CameraButton
               icon={SkipForward}

@@ -14,6 +14,7 @@ import {CameraControls} from './CameraControls';
 import {CameraHeader} from './CameraHeader';
 import {CameraRefusal} from './CameraRefusal';
 import {leaveCamera} from './leaveCamera';
+import {PreviousRoomButton} from './PreviousRoomButton';
 import {useCameraAccess} from './useCameraAccess';
 import {useCaptureSession} from './useCaptureSession';
 import {Viewfinder} from './Viewfinder';
@@ -98,8 +99,11 @@ export function CameraScreen({navigation, route: {params}}) {
             isTorchOn={isTorchOn}
             frameAspectRatio={cameraDetails?.frameAspectRatio}
             onReady={setCameraDetails}
-            onUnavailable={handleUnavailable}
-          />
+            onUnavailable={handleUnavailable}>
+            {params.slot === 'before' && (
+              <PreviousRoomButton job={job} session={session} />
+            )}
+          </Viewfinder>
         </View>
         <CameraControls
           job={job}

@@ -47,6 +47,7 @@ export function Viewfinder({
   isRetaking,
   isPermitted,
   frameAspectRatio = DEFAULT_FRAME_ASPECT_RATIO,
+  children,
   ...cameraProps
 }) {
   const {t} = useTranslation();
@@ -94,6 +95,7 @@ export function Viewfinder({
               isHighlighted={isAfter}
             />
           )}
+          {children}
           <Animated.View
             style={[StyleSheet.absoluteFill, styles.blink, blinkStyle]}
           />

@@ -7,6 +7,7 @@ import {saveCameraPhoto} from '../../actions/photos';
 import {showToast} from '../../components/toast';
 import {getPhotoRoomName} from '../../domain/photoDescriptions';
 import {addPhotoPair} from '../../domain/photoPairs';
+import {getPhotoOwner} from '../../domain/photos';
 import {useEditJob} from '../../hooks/useEditJob';
 import {usePickLibraryPhotos} from '../../hooks/usePickLibraryPhotos';
 import {selectJob} from '../../store/selectors';
@@ -87,7 +88,9 @@ export function useCaptureSession(job, scope) {
     }
   }
 
-  function addPair(roomId) {
+  /** Appends a pair to the room of `target`. */
+  function addPair(target) {
+    const {roomId} = getPhotoOwner(job, target);
     setSessionFields({isRetaking: false});
     applyEdit(addPhotoPair, {roomId});
   }
