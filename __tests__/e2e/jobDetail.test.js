@@ -78,6 +78,17 @@ test('Undo keeps the ticks that were made before Tick all', async () => {
   expect((await readJob()).checklistItems).toEqual(job.checklistItems);
 });
 
+test('Undo does not follow Tick all to the report preview', async () => {
+  const {page, press, getButton} = await openJob();
+  await press('Tick all');
+  await getButton('Undo').waitFor();
+
+  await press('Preview report');
+
+  await page.getByRole('radio', {name: 'Letter'}).waitFor();
+  expect(await getButton('Undo').count()).toBe(0);
+});
+
 test('shows the ticks made in a room after going back', async () => {
   const {page, press} = await openJob();
 

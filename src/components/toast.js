@@ -13,6 +13,9 @@ const LONG_DURATION_MS = 7000;
 /** Keeps the toast below the header, whose buttons must stay reachable. */
 const HEADER_HEIGHT = 56;
 
+/** Whether the latest toast has an action. */
+let hasAction = false;
+
 function createRenderer(tone, icon) {
   return function renderToast({text1, props, hide}) {
     const action = props.action && {
@@ -60,7 +63,8 @@ export function ToastHost() {
  * @param {{label: string, onPress: Function}} [options.action]
  */
 export function showToast(message, {type = 'success', action} = {}) {
-  const isBrief = type === 'success' && !action;
+  hasAction = Boolean(action);
+  const isBrief = type === 'success' && !hasAction;
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type,
@@ -68,6 +72,14 @@ export function showToast(message, {type = 'success', action} = {}) {
     props: {action},
     visibilityTime: isBrief ? BRIEF_DURATION_MS : LONG_DURATION_MS,
   });
+}
+
+/** Hides the toast if it has an action. Any other stays, since it may announce the next screen. */
+export function hideActionToast() {
+  if (hasAction) {
+    hasAction = false;
+    Toast.hide();
+  }
 }
 
 export function showErrorToast(error) {

@@ -1,6 +1,8 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {showToast} from '../components/toast';
+import {hideActionToast, showToast} from '../components/toast';
 import {setChecklistItemsDone} from '../domain/checklists';
 import {useEditJob} from './useEditJob';
 
@@ -8,6 +10,9 @@ import {useEditJob} from './useEditJob';
 export function useTickAll(jobId, checklistItems) {
   const {t} = useTranslation();
   const {applyEdit} = useEditJob(jobId);
+  // On another screen, Undo would cover its controls and change ticks that are out of sight.
+  useFocusEffect(useCallback(() => hideActionToast, []));
+
   return function tickAll() {
     const itemIds = checklistItems
       .filter(item => !item.done)
