@@ -88,6 +88,20 @@ describe('the cover', () => {
 
     expect(getText(cover)).toContain('1. Kitchen Page 2 2. Hall Page 3');
   });
+
+  test('shrinks its pair to list ten rooms below two issues', () => {
+    const rooms = Array(10).fill({name: 'Room', pairs: [COMPLETE_PAIR]});
+    const issues = Array(2).fill({
+      type: 'damage',
+      description: 'Chip',
+      roomId: 'room0',
+    });
+    const profile = {companyName: 'Sample Cleaning Co.'};
+
+    const [cover] = renderPages({rooms, issues, profile}, 'largePhoto');
+
+    expect(getText(cover)).toContain('10. Room Page 11');
+  });
 });
 
 describe('portrait pairs side by side', () => {

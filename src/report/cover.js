@@ -14,7 +14,6 @@ import {
 } from './content';
 import {markup} from './markup';
 import {shortenText} from './measureText';
-import {getStackHeight} from './paginate';
 import {TEXT_STYLES} from './typography';
 
 const TOTALS_PADDING = 12;
@@ -85,7 +84,7 @@ function createIssueSummaryBlock(issue, {area}) {
   return {...alignElements([layOutIssueChip(issue.type), text]), gap: 8};
 }
 
-/** The cover's pair shrinks to keep the issues on the first page; more issues continue after it. */
+/** Issues that do not fit on the first page continue after it. */
 export function buildCoverSections(content, context) {
   const header = createCoverHeaderBlocks(content, context);
   const totals = [
@@ -102,13 +101,8 @@ export function buildCoverSections(content, context) {
       createIssueSummaryBlock(issue, context),
     ),
   };
-  const freeHeight =
-    context.area.height -
-    getStackHeight([...header, ...totals, issues.heading, ...issues.blocks]);
   const pair = getCoverPair(content);
-  const pairBlocks = pair
-    ? [createCoverPairBlock(pair, freeHeight, context)]
-    : [];
+  const pairBlocks = pair ? [createCoverPairBlock(pair, context)] : [];
   return [{blocks: [...header, ...pairBlocks, ...totals]}, issues]
     .filter(section => section.blocks.length > 0)
     .map(section => ({...section, isAllowedOnCover: true}));

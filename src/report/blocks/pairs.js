@@ -1,5 +1,4 @@
 import {PHOTO_SLOTS} from '../../domain/schemas';
-import {clamp} from '../../utils/clamp';
 import {fitInside, fitOutside, formatPoints} from '../geometry';
 import {markup} from '../markup';
 import {
@@ -121,10 +120,10 @@ export function createLargePhotoBlock(pair, heading, context) {
 }
 
 /**
- * The cover's pair, which is cropped to fill its frames. It shrinks towards
- * `freeHeight`, and tall photos grow on a cover with spare height.
+ * The cover's pair, which is cropped to fill its frames. It grows into the
+ * height that the issues and the list of rooms leave.
  */
-export function createCoverPairBlock(pair, freeHeight, {area, images}) {
+export function createCoverPairBlock(pair, {area, images}) {
   const width = (area.width - PAIR_GAP) / 2;
   const layOutBlock = height => ({
     ...alignElements(
@@ -144,7 +143,7 @@ export function createCoverPairBlock(pair, freeHeight, {area, images}) {
     slot => width / getFrameRatio(pair[slot], images),
   );
   return createGrowableBlock(layOutBlock, {
-    minHeight: clamp(Math.floor(freeHeight - COVER_PAIR_GAP), min, preferred),
+    minHeight: min,
     maxHeight: Math.max(
       preferred,
       Math.min(MAX_PAIR_HEIGHT, ...uncroppedHeights),
