@@ -11,7 +11,6 @@ export const settings = {
 
 export const businessProfile = {
   title: 'Business profile',
-  saved: 'Business profile saved',
   preview: {
     companyName: 'Your company name',
     kicker: 'Cleaning report',

@@ -14,7 +14,6 @@ import {ReportDefaultsFields} from '../../components/ReportDefaultsFields';
 import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {SectionHeader} from '../../components/SectionHeader';
-import {showToast} from '../../components/toast';
 import {businessProfileSchema} from '../../domain/schemas';
 import {useBusinessProfile} from '../../hooks/useBusinessProfile';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -61,7 +60,6 @@ export function BusinessProfileScreen({navigation}) {
       setSaveError(error);
       return;
     }
-    showToast(t('businessProfile.saved'));
     allowLeaving();
     navigation.goBack();
   }
