@@ -50,7 +50,7 @@ test('shows the offline message when the price times out', async () => {
 
 test('keeps the outcome of Restore when an earlier lookup times out', async () => {
   await renderOffer(delayLookup);
-  await pressButton('Restore purchase');
+  await pressButton('Restore purchases');
 
   await advanceTime(STORE_TIMEOUT_MS);
 

@@ -8,7 +8,7 @@ test('restoring a purchase from another install lifts the gate', async () => {
   services.shareService.setNextOutcome('completed');
   await attemptSend();
 
-  await pressButton('Restore purchase');
+  await pressButton('Restore purchases');
   await waitUntil(async () => (await readState()).entitlement.unlocked);
   await pressButton('Send to client');
 

@@ -53,7 +53,7 @@ const UNLOCK_STATES = {
   'unlock-offline': {configure: goOffline, text: 'Connect to the internet'},
   'unlock-timeout': {
     configure: delayOperation('restore'),
-    press: 'Restore purchase',
+    press: 'Restore purchases',
     text: 'Connect to the internet',
   },
   'unlock-buying': {
@@ -80,7 +80,7 @@ const UNLOCK_STATES = {
     text: 'Waiting for approval',
   },
   'unlock-nothing-to-restore': {
-    press: 'Restore purchase',
+    press: 'Restore purchases',
     text: 'Nothing to restore',
   },
   'unlock-unlocked': {entitlement: {unlocked: true}, text: 'all set'},

@@ -109,7 +109,7 @@ export const reportHistory = {
   title: 'Report history',
   search: 'Search reports',
   sentTo: 'Sent to {{recipient}}',
-  shared: 'Shared',
+  sent: 'Sent',
   undated: 'No date',
   empty: {
     title: 'No reports yet',

@@ -18,7 +18,7 @@ export const unlock = {
   buy: 'Buy',
   buyForPrice: 'Buy for {{price}}',
   buying: 'Waiting for the store',
-  restore: 'Restore purchase',
+  restore: 'Restore purchases',
   restoring: 'Looking for your purchase',
   outcome: {
     unlocked: 'Your purchase is restored.',
@@ -36,7 +36,7 @@ export const unlock = {
       'Google Play can’t take the payment. Check your account and payment method in the Play Store.',
     FEATURE_NOT_SUPPORTED: 'Update the Play Store app, then try again.',
     ITEM_ALREADY_OWNED:
-      'The store says you already own this. Tap Restore purchase.',
+      'The store says you already own this. Tap Restore purchases.',
     ITEM_UNAVAILABLE:
       'The store isn’t offering this purchase right now. Please try again later.',
     USER_CANCELED: 'Sign in to the store to restore your purchase.',

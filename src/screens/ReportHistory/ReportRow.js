@@ -17,7 +17,7 @@ export function ReportRow({report, onPress}) {
   const {clientName, propertyLabel, recipientEmail, sentAt} = report;
   const delivery = recipientEmail
     ? t('reportHistory.sentTo', {recipient: recipientEmail})
-    : t('reportHistory.shared');
+    : t('reportHistory.sent');
   const details = [
     formatReportName(report.reportNumber),
     sentAt && formatDate(sentAt, 'shortWithTime'),
