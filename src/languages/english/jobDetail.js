@@ -55,10 +55,10 @@ export const jobDetail = {
     action: 'Delete job',
     title: 'Delete this job?',
     message_zero:
-      'Its rooms, ticks, notes and issues will be deleted. Reports you have sent stay in your history.',
+      'Its rooms, ticks, notes and issues will be deleted. Reports you have sent stay in your report history.',
     message_one:
-      'Its photo, ticks, notes and issues will be deleted. Reports you have sent stay in your history.',
+      'Its photo, ticks, notes and issues will be deleted. Reports you have sent stay in your report history.',
     message_other:
-      'Its {{count}} photos, ticks, notes and issues will be deleted. Reports you have sent stay in your history.',
+      'Its {{count}} photos, ticks, notes and issues will be deleted. Reports you have sent stay in your report history.',
   },
 };

@@ -28,7 +28,7 @@ export const photos = {
   },
   replace: {
     title: 'Replace photo',
-    annotatedTitle: 'Replace this marked photo?',
+    annotatedTitle: 'Replace this annotated photo?',
     annotatedMessage:
       'The photo and the marks you drew on it will be deleted once you have a new photo.',
     confirm: 'Replace photo',

@@ -46,7 +46,6 @@ export const unlock = {
     title: 'Sending reports',
     offer: 'Unlock unlimited reports',
     pending: 'Waiting for approval',
-    restore: 'Restore purchases',
     restoreHint: 'Bought on another device?',
     lastRestore: 'Last checked {{date}}',
   },

@@ -69,7 +69,7 @@ function RestoreRow() {
       )}
       <ListRow
         icon={RotateCcw}
-        title={t('unlock.settings.restore')}
+        title={t('unlock.restore')}
         subtitle={getSubtitle()}
         trailing={
           isRestoring && <ActivityIndicator aria-hidden color={colors.accent} />
