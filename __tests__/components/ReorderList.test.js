@@ -3,11 +3,11 @@ import '../../src/languages/i18n';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
+import {ReorderList} from '../../src/components/reorder/ReorderList';
 import {
   getAutoScrollOffset,
   getDragPosition,
 } from '../../src/components/reorder/dragGeometry';
-import {ReorderList} from '../../src/components/ReorderList';
 
 function renderList() {
   const onMove = jest.fn();

@@ -1,7 +1,7 @@
 import {useContext, useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 
-import {ReorderScrollContext} from '../ReorderScrollView';
+import {ReorderScrollContext} from './ReorderScrollView';
 import {getAutoScrollOffset, getDragPosition} from './dragGeometry';
 
 /** A late frame must not make the screen jump. */

@@ -7,6 +7,7 @@ import * as v from 'valibot';
 
 import {discardNewIssue} from '../../actions/issues';
 import {resizeJobPhotos} from '../../actions/photoResizing';
+import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {
   createIssueDraft,
   createIssueDraftSchema,
@@ -15,7 +16,6 @@ import {
 } from '../../domain/issueDrafts';
 import {deleteIssue, getIssue} from '../../domain/issues';
 import {issueSchema} from '../../domain/schemas';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useEditJob} from '../../hooks/useEditJob';
 import {useRunAction} from '../../hooks/useRunAction';
 import {selectJob} from '../../store/selectors';

@@ -6,7 +6,7 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {useConfirmDiscard} from '../../components/sheets/useConfirmDiscard';
 import {useSheets} from '../../components/sheets/useSheets';
 import {TextField} from '../../components/TextField';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {spacing} from '../../theme';
 import {CommonNotesSheet} from './CommonNotesSheet';
 import {useNoteDraft} from './useNoteDraft';

@@ -4,12 +4,12 @@ import {useDispatch} from 'react-redux';
 import {saveProperty} from '../../actions/clients';
 import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
+import {RoomListEditor} from '../../components/listEditor/RoomListEditor';
 import {useSheets} from '../../components/sheets/useSheets';
 import {roomNameSchema} from '../../domain/fieldSchemas';
 import {useRetainedSelector} from '../../hooks/useRetainedSelector';
 import {selectProperty} from '../../store/selectors';
 import {replaceItem} from '../../utils/collections';
-import {RoomListEditor} from '../ListEditor/RoomListEditor';
 
 /** Edits the saved room layout of a property. */
 export function RoomLayoutScreen({route}) {

@@ -6,10 +6,10 @@ import {saveRoomTemplate} from '../../actions/templates';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
+import {RoomListEditor} from '../../components/listEditor/RoomListEditor';
 import {useRetainedSelector} from '../../hooks/useRetainedSelector';
 import {useTemplateActions} from '../../hooks/useTemplateActions';
 import {selectRoomTemplate} from '../../store/templateSelectors';
-import {RoomListEditor} from '../ListEditor/RoomListEditor';
 
 export function TemplateEditorScreen({navigation, route}) {
   const {templateId} = route.params;

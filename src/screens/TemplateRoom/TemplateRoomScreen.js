@@ -7,12 +7,12 @@ import {saveRoomTemplate} from '../../actions/templates';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
+import {ListEditor} from '../../components/listEditor/ListEditor';
 import {useSheets} from '../../components/sheets/useSheets';
 import {checklistTextSchema, roomNameSchema} from '../../domain/fieldSchemas';
 import {useRetainedSelector} from '../../hooks/useRetainedSelector';
 import {selectRoomTemplate} from '../../store/templateSelectors';
 import {replaceItem} from '../../utils/collections';
-import {ListEditor} from '../ListEditor/ListEditor';
 
 /** Edits the name and default checklist of one room of a template. */
 export function TemplateRoomScreen({route}) {

@@ -1,6 +1,5 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import {useTranslation} from 'react-i18next';
-
 import {ListEditor} from './ListEditor';
 
 /** A `ListEditor` worded for rooms. */

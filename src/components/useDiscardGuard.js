@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 
-import {useConfirmDiscard} from '../components/sheets/useConfirmDiscard';
+import {useConfirmDiscard} from './sheets/useConfirmDiscard';
 
 /**
  * Asks before the screen is left with unsaved changes, by button or gesture.

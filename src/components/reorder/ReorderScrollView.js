@@ -1,7 +1,7 @@
 import {createContext, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {ScreenScrollView} from './ScreenScrollView';
+import {ScreenScrollView} from '../ScreenScrollView';
 
 export const ReorderScrollContext = createContext(null);
 

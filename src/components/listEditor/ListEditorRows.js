@@ -4,13 +4,13 @@ import {useContext, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../components/AppText';
-import {Card} from '../../components/Card';
-import {Icon} from '../../components/Icon';
-import {IconButton} from '../../components/IconButton';
-import {ReorderList} from '../../components/ReorderList';
-import {ReorderScrollContext} from '../../components/ReorderScrollView';
-import {Touchable} from '../../components/Touchable';
+import {AppText} from '../AppText';
+import {Card} from '../Card';
+import {Icon} from '../Icon';
+import {IconButton} from '../IconButton';
+import {Touchable} from '../Touchable';
+import {ReorderList} from '../reorder/ReorderList';
+import {ReorderScrollContext} from '../reorder/ReorderScrollView';
 import {sizes, spacing} from '../../theme';
 
 /** Items have no identifier, so a row's key is its text and the occurrence number of that text. */

@@ -3,9 +3,9 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {IconButton} from '../../components/IconButton';
-import {TextField} from '../../components/TextField';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {IconButton} from '../IconButton';
+import {TextField} from '../TextField';
+import {useDiscardGuard} from '../useDiscardGuard';
 import {colors, radius, spacing} from '../../theme';
 import {getUserMessage} from '../../utils/UserError';
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 
-import {ReorderRow, ROW_GAP} from './reorder/ReorderRow';
-import {useRowDrag} from './reorder/useRowDrag';
+import {ReorderRow, ROW_GAP} from './ReorderRow';
+import {useRowDrag} from './useRowDrag';
 
 /**
  * Rows of any height that move by their handle, or by a screen reader's
