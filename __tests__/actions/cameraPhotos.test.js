@@ -1,6 +1,6 @@
 import {deleteJob, editJob} from '../../src/actions/jobs';
 import {commitChanges} from '../../src/actions/commitChanges';
-import {resizeLeftoverPhotos} from '../../src/actions/photoResizing';
+import {resumePhotoResizing} from '../../src/actions/photoResizing';
 import {deletePhoto} from '../../src/actions/photos';
 import {saveIssue} from '../../src/domain/issues';
 import {deletePhotoPairs} from '../../src/domain/photoPairs';
@@ -98,7 +98,7 @@ test.each(['draft', 'sent'])(
     await library.store.dispatch(commitChanges({jobs: {[job.id]: job}}));
 
     const restarted = await library.restart();
-    await restarted.store.dispatch(resizeLeftoverPhotos());
+    await restarted.store.dispatch(resumePhotoResizing());
 
     expect((await restarted.readImage()).width).toBe(2048);
     await expectFilesToMatchRecords(restarted);

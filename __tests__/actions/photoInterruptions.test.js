@@ -1,4 +1,4 @@
-import {resizeLeftoverPhotos} from '../../src/actions/photoResizing';
+import {resumePhotoResizing} from '../../src/actions/photoResizing';
 import {deletePhoto} from '../../src/actions/photos';
 import {
   ARROW,
@@ -64,7 +64,7 @@ async function readPhotoAfterRestart(previousLibrary) {
   const library = await previousLibrary.restart();
   await Promise.all([
     library.cleanUpStorage(),
-    library.store.dispatch(resizeLeftoverPhotos()),
+    library.store.dispatch(resumePhotoResizing()),
   ]);
   await expectFilesToMatchRecords(library);
   const photo = library.getPhoto();

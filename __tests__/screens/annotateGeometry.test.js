@@ -5,7 +5,7 @@ import {getLabelLayout} from '../../src/screens/Annotate/labelLayout';
 import {getShapePath} from '../../src/screens/Annotate/shapeGeometry';
 import {
   extendStroke,
-  isDeliberateStroke,
+  exceedsMinDragDistance,
   startStroke,
 } from '../../src/screens/Annotate/strokes';
 
@@ -34,14 +34,14 @@ test('an arrow drawn on the screen is scaled to the pixels of the photo', () => 
 test('a touch that barely moves leaves no mark', () => {
   const circle = drawStroke('circle', {x: 30, y: 40}, {x: 33, y: 42});
 
-  expect(isDeliberateStroke(circle, SCREEN_SIZE)).toBe(false);
+  expect(exceedsMinDragDistance(circle, SCREEN_SIZE)).toBe(false);
 });
 
 test('a line that returns to its start is a mark', () => {
   const start = {x: 30, y: 40};
   const line = drawStroke('line', start, {x: 90, y: 90}, start);
 
-  expect(isDeliberateStroke(line, SCREEN_SIZE)).toBe(true);
+  expect(exceedsMinDragDistance(line, SCREEN_SIZE)).toBe(true);
 });
 
 test('a label keeps all its text inside the photo', () => {

@@ -39,7 +39,7 @@ export function createFakeFileSystem({sandbox, injector}) {
   const {libraryDirectory, cacheDirectory, checkPath} = sandbox;
 
   /** Defines an operation whose first argument is a path in the sandbox. */
-  const define = (name, access, implementation) =>
+  const defineMethod = (name, access, implementation) =>
     injector.defineOperation(`fileSystem.${name}`, access, (target, argument) =>
       implementation(checkPath(target), argument),
     );
@@ -48,36 +48,40 @@ export function createFakeFileSystem({sandbox, injector}) {
     libraryDirectory,
     cacheDirectory,
     getDisplayUri: filePath => pathToFileURL(checkPath(filePath)).href,
-    exists: define('exists', READ, target => fs.existsSync(target)),
-    getFileSize: define('getFileSize', READ, file => fs.statSync(file).size),
-    listDirectory: define('listDirectory', READ, listDirectory),
-    makeDirectory: define('makeDirectory', MUTATE, directory => {
+    exists: defineMethod('exists', READ, target => fs.existsSync(target)),
+    getFileSize: defineMethod(
+      'getFileSize',
+      READ,
+      file => fs.statSync(file).size,
+    ),
+    listDirectory: defineMethod('listDirectory', READ, listDirectory),
+    makeDirectory: defineMethod('makeDirectory', MUTATE, directory => {
       fs.mkdirSync(directory, {recursive: true});
     }),
-    copyFile: define('copyFile', WRITE, (source, destination) =>
+    copyFile: defineMethod('copyFile', WRITE, (source, destination) =>
       fs.copyFileSync(
         source,
         checkPath(destination),
         fs.constants.COPYFILE_EXCL,
       ),
     ),
-    moveFile: define('moveFile', MUTATE, (source, destination) =>
+    moveFile: defineMethod('moveFile', MUTATE, (source, destination) =>
       moveFile(source, checkPath(destination)),
     ),
-    remove: define('remove', MUTATE, target =>
+    remove: defineMethod('remove', MUTATE, target =>
       fs.rmSync(target, {recursive: true, force: true}),
     ),
-    readBase64: define('readBase64', READ, file =>
+    readBase64: defineMethod('readBase64', READ, file =>
       fs.readFileSync(file, 'base64'),
     ),
-    readBase64Range: define('readBase64Range', READ, (file, range) => {
+    readBase64Range: defineMethod('readBase64Range', READ, (file, range) => {
       const length = Math.min(range.length, injector.state.maxReadLength);
       return readRange(file, range.position, length).toString('base64');
     }),
-    writeBase64: define('writeBase64', WRITE, (file, base64) =>
+    writeBase64: defineMethod('writeBase64', WRITE, (file, base64) =>
       fs.writeFileSync(file, base64, 'base64'),
     ),
-    appendBase64: define('appendBase64', WRITE, (file, base64) =>
+    appendBase64: defineMethod('appendBase64', WRITE, (file, base64) =>
       fs.appendFileSync(file, base64, 'base64'),
     ),
     getFreeBytes: injector.defineOperation(

@@ -33,11 +33,11 @@ function createBlankJpeg({width, height}) {
 }
 
 export function createFakeImageProcessor({sandbox, injector}) {
-  const define = (name, access, implementation) =>
+  const defineMethod = (name, access, implementation) =>
     injector.defineOperation(`imageProcessor.${name}`, access, implementation);
 
   return {
-    resizeImage: define('resizeImage', Access.WRITE, async options => {
+    resizeImage: defineMethod('resizeImage', Access.WRITE, async options => {
       checkResizeOptions(options);
       const {sourcePath, maxEdge, quality, format} = options;
       const {image} = await openImage(sandbox.checkPath(sourcePath));
@@ -50,18 +50,22 @@ export function createFakeImageProcessor({sandbox, injector}) {
       return {path, width: info.width, height: info.height, size: info.size};
     }),
 
-    getImageSize: define('getImageSize', Access.READ, async filePath => {
+    getImageSize: defineMethod('getImageSize', Access.READ, async filePath => {
       const {metadata} = await openImage(sandbox.checkPath(filePath));
       const {width, height} = metadata.autoOrient;
       return {width, height};
     }),
 
     /** The preview passes `{jpegBase64}`; Node has no view, so it is blank. */
-    captureView: define('captureView', Access.WRITE, async (view, size) => {
-      const bytes = view?.jpegBase64
-        ? Buffer.from(view.jpegBase64, 'base64')
-        : await createBlankJpeg(size);
-      return sandbox.writeCacheFile('.jpg', bytes);
-    }),
+    captureView: defineMethod(
+      'captureView',
+      Access.WRITE,
+      async (view, size) => {
+        const bytes = view?.jpegBase64
+          ? Buffer.from(view.jpegBase64, 'base64')
+          : await createBlankJpeg(size);
+        return sandbox.writeCacheFile('.jpg', bytes);
+      },
+    ),
   };
 }

@@ -34,7 +34,7 @@ export function createFakeKeyValueStorage({dataDirectory, injector}) {
   const journalPath = path.join(dataDirectory, 'keyValueStorage.jsonl');
   const rows = replayJournal(journalPath);
 
-  const define = (name, access, implementation) =>
+  const defineMethod = (name, access, implementation) =>
     injector.defineOperation(`keyValueStorage.${name}`, access, implementation);
 
   function assertReadable() {
@@ -57,15 +57,15 @@ export function createFakeKeyValueStorage({dataDirectory, injector}) {
   }
 
   return {
-    getAllKeys: define('getAllKeys', Access.READ, () => {
+    getAllKeys: defineMethod('getAllKeys', Access.READ, () => {
       assertReadable();
       return [...rows.keys()];
     }),
-    getMany: define('getMany', Access.READ, keys => {
+    getMany: defineMethod('getMany', Access.READ, keys => {
       assertReadable();
       return Object.fromEntries(keys.map(key => [key, readRow(key)]));
     }),
-    setMany: define('setMany', Access.WRITE, valuesByKey => {
+    setMany: defineMethod('setMany', Access.WRITE, valuesByKey => {
       const changes = Object.entries(valuesByKey);
       let byteCount = 0;
       for (const [key, value] of changes) {
@@ -77,7 +77,7 @@ export function createFakeKeyValueStorage({dataDirectory, injector}) {
       commitChanges(changes);
       injector.state.keyValueBytesWritten += byteCount;
     }),
-    removeMany: define('removeMany', Access.MUTATE, keys =>
+    removeMany: defineMethod('removeMany', Access.MUTATE, keys =>
       commitChanges(keys.map(key => [key, null])),
     ),
   };

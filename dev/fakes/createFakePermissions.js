@@ -5,7 +5,7 @@ export function createFakePermissions({injector}) {
   let promptAnswer = 'denied';
   let openSettingsCount = 0;
 
-  const define = (name, implementation) =>
+  const defineMethod = (name, implementation) =>
     injector.defineOperation(
       `permissions.${name}`,
       Access.READ,
@@ -13,14 +13,14 @@ export function createFakePermissions({injector}) {
     );
 
   return {
-    checkCamera: define('checkCamera', () => cameraStatus),
-    requestCamera: define('requestCamera', () => {
+    checkCamera: defineMethod('checkCamera', () => cameraStatus),
+    requestCamera: defineMethod('requestCamera', () => {
       if (cameraStatus === 'denied') {
         cameraStatus = promptAnswer;
       }
       return cameraStatus;
     }),
-    openSettings: define('openSettings', () => {
+    openSettings: defineMethod('openSettings', () => {
       openSettingsCount += 1;
     }),
     /** While `status` is `denied`, a request changes it to `afterRequest`. */

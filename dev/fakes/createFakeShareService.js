@@ -10,7 +10,7 @@ export function createFakeShareService({sandbox, injector}) {
 
   const isUnavailable = method => method === 'composeMail' && !hasMailAccount;
 
-  function share(method, request) {
+  function recordRequest(method, request) {
     // Android's FileProvider exposes only the cache directory.
     if (!isInsideDirectory(sandbox.cacheDirectory, request.path)) {
       throw createCodedError('EACCES', `${request.path} is not in the cache`);
@@ -26,14 +26,14 @@ export function createFakeShareService({sandbox, injector}) {
     return outcome;
   }
 
-  const define = method =>
+  const defineMethod = method =>
     injector.defineOperation(`shareService.${method}`, Access.READ, request =>
-      share(method, request),
+      recordRequest(method, request),
     );
 
   return {
-    composeMail: define('composeMail'),
-    shareFile: define('shareFile'),
+    composeMail: defineMethod('composeMail'),
+    shareFile: defineMethod('shareFile'),
     setNextOutcome(outcome) {
       queuedOutcomes.push(outcome);
     },

@@ -5,7 +5,7 @@ const IDLE_INTERVAL_MS = 100;
 
 const storageCalls = {startedCount: 0, settledCount: 0};
 
-async function post(url, body) {
+async function postRequest(url, body) {
   const response = await fetch(url, {method: 'POST', body});
   if (!response.ok) {
     throw new Error(`POST ${url}: ${await response.text()}`);
@@ -17,7 +17,7 @@ async function post(url, body) {
 export async function callRemote(targetName, methodName, ...args) {
   const increment = STORAGE_TARGETS.includes(targetName) ? 1 : 0;
   storageCalls.startedCount += increment;
-  const {result, error} = await post(
+  const {result, error} = await postRequest(
     `/call/${targetName}/${methodName}`,
     JSON.stringify(args),
   ).finally(() => {
@@ -31,7 +31,7 @@ export async function callRemote(targetName, methodName, ...args) {
 
 /** Resolves to the upload ID that the picker methods accept. */
 export const uploadFile = file =>
-  post(`/upload/${encodeURIComponent(file.name)}`, file);
+  postRequest(`/upload/${encodeURIComponent(file.name)}`, file);
 
 /** Resolves after an interval in which no storage call was pending. */
 export async function waitForStorageIdle() {

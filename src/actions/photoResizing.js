@@ -25,7 +25,7 @@ function getSwapChanges(state, {jobId, previousUri, uri}) {
   };
 }
 
-const resizePhoto =
+const replaceWithResizedPhoto =
   (jobId, previousUri) =>
   async (dispatch, getState, {services, files}) => {
     const isResizable = () =>
@@ -55,12 +55,12 @@ const resizePhoto =
 export const resizeJobPhotos = jobId => (dispatch, getState) =>
   enqueueResizeTask(async () => {
     for (const uri of selectResizableUris(getState(), jobId)) {
-      await dispatch(resizePhoto(jobId, uri)).catch(() => {});
+      await dispatch(replaceWithResizedPhoto(jobId, uri)).catch(() => {});
     }
   });
 
 /** Resizes the shots that an earlier launch stored but did not resize. */
-export const resizeLeftoverPhotos = () => async (dispatch, getState) => {
+export const resumePhotoResizing = () => async (dispatch, getState) => {
   const state = getState();
   const jobIds = Object.keys(state.jobs).filter(
     jobId => selectResizableUris(state, jobId).length > 0,

@@ -5,7 +5,7 @@ import {applyStoreTimeout} from './storeTimeout';
 
 /**
  * The thunks of this file never reject; they resolve to an outcome.
- * @typedef {object} StoreOutcome
+ * @typedef {object} BillingOutcome
  * @property {'loaded' | 'unlocked' | 'pending' | 'notOwned' | 'cancelled' | 'offline' | 'refused'} status
  * @property {string} [storeMessage] For `refused`; see docs/services.md.
  * @property {string} [reason] For `refused`; see docs/services.md.

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {resizeLeftoverPhotos} from '../actions/photoResizing';
+import {resumePhotoResizing} from '../actions/photoResizing';
 import {useIsAppActive} from '../hooks/useIsAppActive';
 import {useLibrary} from '../hooks/useLibrary';
 import {selectStorageStatus} from '../store/selectors';
@@ -23,7 +23,7 @@ export function LibraryLifecycle() {
   }, [cleanUpStorage]);
 
   useEffect(() => {
-    dispatch(resizeLeftoverPhotos());
+    dispatch(resumePhotoResizing());
   }, [dispatch]);
 
   useEffect(() => {

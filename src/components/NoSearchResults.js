@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from './EmptyState';
 import {ScreenScrollView} from './ScreenScrollView';
 
-/** Takes the position of a list that a search has emptied. `message` says what can be searched. */
+/** Replaces a list that a search has emptied. `message` says what can be searched. */
 export function NoSearchResults({message, children}) {
   const {t} = useTranslation();
   return (

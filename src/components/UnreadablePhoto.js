@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from './EmptyState';
 import {ScreenScrollView} from './ScreenScrollView';
 
-/** Stands in for a full-screen photo whose file is missing or damaged. */
+/** Replaces a full-screen photo whose file is missing or damaged. */
 export function UnreadablePhoto() {
   const {t} = useTranslation();
   return (

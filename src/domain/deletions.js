@@ -12,14 +12,16 @@ function formatList(texts) {
 
 /** Returns the confirmation text that counts what is deleted along with a client or property. */
 export function describeDeletion({properties = [], jobs}) {
-  const losses = [
+  const deletedCounts = [
     ['clients.deletion.propertyCount', properties.length],
     ['common.jobCount', jobs.length],
     ['common.photoCount', jobs.flatMap(listOriginalPhotoUris).length],
   ]
     .filter(([, count]) => count > 0)
     .map(([key, count]) => t(key, {count}));
-  return losses.length === 0
+  return deletedCounts.length === 0
     ? t('clients.deletion.nothingElse')
-    : t('clients.deletion.losses', {losses: formatList(losses)});
+    : t('clients.deletion.deletedCounts', {
+        deletedCounts: formatList(deletedCounts),
+      });
 }

@@ -5,7 +5,7 @@ import {FREE_SEND_LIMIT, getSendAccess} from '../domain/entitlement';
 import {selectEntitlement} from '../store/selectors';
 import {formatDate} from '../utils/dates';
 
-/** Returns the result of `getSendAccess` and the words that describe it. */
+/** Returns the result of `getSendAccess` and the texts that describe it. */
 export function useSendAccess() {
   const {t} = useTranslation();
   const entitlement = useSelector(selectEntitlement);

@@ -77,7 +77,7 @@ function placeSection(section, {pages, pageHeight}) {
  * @param {Section[]} sections
  * @returns {Block[][]} The blocks of each page.
  */
-export function paginate(sections, pageHeight) {
+export function paginateSections(sections, pageHeight) {
   const pages = [[]];
   for (const section of sections) {
     if (needsNewPage(section, {pages, pageHeight})) {

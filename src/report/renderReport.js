@@ -6,7 +6,7 @@ import {formatPoints, getContentArea, PAPER_SIZES} from './geometry';
 import {markup, toHtml, trustMarkup} from './markup';
 import {shortenText} from './measureText';
 import {formatReportName, getReportMessage} from './message';
-import {fillPage, getStackHeight, paginate} from './paginate';
+import {fillPage, getStackHeight, paginateSections} from './paginate';
 import {buildRoomSections, formatRoomTitle} from './roomSections';
 import {getStyleSheet, SCREEN_GUTTER} from './styles';
 
@@ -26,7 +26,7 @@ function planPages(content, layout, context) {
   const {height} = context.area;
   const coverSections = buildCoverSections(content, context);
   const sections = buildRoomSections(content, layout, context);
-  const pages = paginate([...coverSections, ...sections], height);
+  const pages = paginateSections([...coverSections, ...sections], height);
   const entries = listContentsEntries(content.rooms, {sections, pages});
   const cover = [...pages[0], ...createContentsBlocks(entries, context)];
   const isCoverOnePage = pages[1][0] === sections[0].heading;

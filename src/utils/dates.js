@@ -8,8 +8,8 @@ import {t} from '../languages/i18n';
 const RELATIVE_DAY_KEYS = {'-1': 'yesterday', 0: 'today', 1: 'tomorrow'};
 
 /** Returns the local `yyyy-MM-dd` date of a Date or an ISO 8601 timestamp. */
-export function toCalendarDate(moment) {
-  return formatISO(moment, {representation: 'date'});
+export function toCalendarDate(dateOrTimestamp) {
+  return formatISO(dateOrTimestamp, {representation: 'date'});
 }
 
 /**

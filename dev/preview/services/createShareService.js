@@ -35,7 +35,7 @@ function ShareSheet({request, fileUri, actionLabel, onComplete}) {
 }
 
 export function createShareService(getDisplayUri) {
-  async function share(method, request) {
+  async function requestShare(method, request) {
     if (await remoteServices.shareService.needsUserInput(method)) {
       const {title, actionLabel} = SHEETS[method];
       const fileUri = getDisplayUri(request.path);
@@ -53,7 +53,7 @@ export function createShareService(getDisplayUri) {
   }
 
   return {
-    composeMail: request => share('composeMail', request),
-    shareFile: request => share('shareFile', request),
+    composeMail: request => requestShare('composeMail', request),
+    shareFile: request => requestShare('shareFile', request),
   };
 }

@@ -46,7 +46,7 @@ const press =
   name =>
   ({page}) =>
     page.getByRole('button', {name}).first().click();
-const type =
+const typeText =
   (name, text) =>
   ({page}) =>
     page.getByRole('textbox', {name}).fill(text);
@@ -107,7 +107,7 @@ export const scenarios = [
     'room-detail-note-error',
     seedDraft,
     openRoom(3),
-    type('Note', 'Dusted twice. '.repeat(150)),
+    typeText('Note', 'Dusted twice. '.repeat(150)),
   ],
   ['issue-editor-new', seedDraft, openNewIssue],
   ['issue-editor-error', seedDraft, openNewIssue, press('Save issue')],

@@ -2,7 +2,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import {useTranslation} from 'react-i18next';
 import {ListEditor} from './ListEditor';
 
-/** A `ListEditor` worded for rooms. */
+/** A `ListEditor` with the texts for rooms. */
 export function RoomListEditor(listProps) {
   const {t} = useTranslation();
   return (

@@ -36,7 +36,7 @@ export function BottomSheet({title, onDismiss, footer, children}) {
     opacity: progress.value,
     transform: [{translateY: (1 - progress.value) * ENTRANCE_DISTANCE}],
   }));
-  const dismiss = () => onDismiss();
+  const handleDismiss = () => onDismiss();
 
   useEffect(() => {
     progress.value = withTiming(1, ENTRANCE);
@@ -49,7 +49,7 @@ export function BottomSheet({title, onDismiss, footer, children}) {
     );
     return () => clearTimeout(timer);
   }, []);
-  useAndroidBack(dismiss);
+  useAndroidBack(handleDismiss);
 
   return (
     <View style={[styles.container, {paddingTop: insets.top + spacing.md}]}>
@@ -59,7 +59,7 @@ export function BottomSheet({title, onDismiss, footer, children}) {
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={dismiss}
+          onPress={handleDismiss}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
@@ -67,7 +67,7 @@ export function BottomSheet({title, onDismiss, footer, children}) {
         role="dialog"
         aria-modal
         aria-label={title}
-        onAccessibilityEscape={dismiss}
+        onAccessibilityEscape={handleDismiss}
         style={[
           styles.panel,
           {paddingBottom: Math.max(bottomInset, spacing.lg)},
@@ -88,7 +88,7 @@ export function BottomSheet({title, onDismiss, footer, children}) {
             icon={X}
             label={t('common.close')}
             color="textMuted"
-            onPress={dismiss}
+            onPress={handleDismiss}
           />
         </View>
         <FormScrollView

@@ -39,7 +39,7 @@ export function FormSheet({
   const {isDirty} = form.formState;
   const [firstField, ...otherFields] = fields;
 
-  const {handlePress: submit} = usePendingPress(
+  const {handlePress: submitForm} = usePendingPress(
     form.handleSubmit(async values => {
       try {
         onClose(await onSubmit(values));
@@ -49,7 +49,7 @@ export function FormSheet({
     }),
   );
 
-  async function dismiss() {
+  async function confirmDismissal() {
     if (!isDirty || (await confirmDiscard())) {
       onClose();
     }
@@ -58,19 +58,22 @@ export function FormSheet({
   return (
     <BottomSheet
       title={title}
-      onDismiss={dismiss}
+      onDismiss={confirmDismissal}
       footer={
         <>
           {submitError && (
             <Banner tone="danger" message={getUserMessage(submitError)} />
           )}
-          <Button label={submitLabel ?? t('common.save')} onPress={submit} />
+          <Button
+            label={submitLabel ?? t('common.save')}
+            onPress={submitForm}
+          />
         </>
       }>
       <FormFieldList
         form={form}
         fields={[{autoFocus: true, ...firstField}, ...otherFields]}
-        onSubmit={submit}
+        onSubmit={submitForm}
       />
     </BottomSheet>
   );

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from './ConfirmSheet';
 import {SheetContext} from './SheetContext';
 
-/** Returns a function that resolves to whether the user gives up unsaved changes. */
+/** Returns a function that resolves to whether the user discards unsaved changes. */
 export function useConfirmDiscard() {
   const {t} = useTranslation();
   const openSheet = useContext(SheetContext);

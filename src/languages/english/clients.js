@@ -19,8 +19,8 @@ export const clients = {
   deletion: {
     title: 'Delete “{{name}}”?',
     nothingElse: 'This can’t be undone.',
-    losses:
-      'This also deletes {{losses}}. It can’t be undone. Reports you have sent stay in your report history.',
+    deletedCounts:
+      'This also deletes {{deletedCounts}}. It can’t be undone. Reports you have sent stay in your report history.',
     lastListItem: '{{first}} and {{last}}',
     propertyCount_one: '{{count}} property',
     propertyCount_other: '{{count}} properties',

@@ -13,7 +13,7 @@ export const businessProfile = {
   title: 'Business profile',
   preview: {
     companyName: 'Your company name',
-    kicker: 'Cleaning report',
+    eyebrow: 'Cleaning report',
     caption: 'The top of your reports',
   },
   companyName: 'Company name',

@@ -78,7 +78,7 @@ export function AnnotationEditor({jobId, target, uri, photoSize, savedShapes}) {
     }
   }
 
-  function save() {
+  function saveShapes() {
     if (!hasChanges) {
       navigation.goBack();
       return;
@@ -113,7 +113,7 @@ export function AnnotationEditor({jobId, target, uri, photoSize, savedShapes}) {
       isSaving={isSaving}
       onToolChange={setTool}
       onColorChange={setColor}
-      onSave={save}
+      onSave={saveShapes}
     />
   );
   return (

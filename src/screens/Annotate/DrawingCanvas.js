@@ -8,7 +8,7 @@ import {findLabelAt} from './labelLayout';
 import {MarkedPhoto} from './MarkedPhoto';
 import {
   extendStroke,
-  isDeliberateStroke,
+  exceedsMinDragDistance,
   moveLabel,
   startStroke,
 } from './strokes';
@@ -68,7 +68,7 @@ export function DrawingCanvas({
     const finishedDrag = dragRef.current;
     const {label, shape} = finishedDrag;
     updateDrag(null);
-    if (shape && (label || isDeliberateStroke(shape, size))) {
+    if (shape && (label || exceedsMinDragDistance(shape, size))) {
       onChange(applyDrag(shapes, finishedDrag));
     } else if (!shape && !label) {
       onPlaceLabel(toShapePoint(position, size));

@@ -26,7 +26,7 @@ export function PhotoFlattener({uri, shapes, photoSize, onCapture, onError}) {
   const [isLoaded, setIsLoaded] = useState(false);
   const {width, height} = getOutputSize(photoSize);
 
-  const capture = useEffectEvent(async () => {
+  const captureImage = useEffectEvent(async () => {
     try {
       // The load event precedes the frame that paints the image.
       await waitForNextFrame();
@@ -39,7 +39,7 @@ export function PhotoFlattener({uri, shapes, photoSize, onCapture, onError}) {
   });
   useEffect(() => {
     if (isLaidOut && isLoaded) {
-      capture();
+      captureImage();
     }
   }, [isLaidOut, isLoaded]);
 

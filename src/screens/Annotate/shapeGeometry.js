@@ -30,11 +30,15 @@ function getArrowPath([tail, tip], size) {
     ARROW_HEAD_UNITS * getUnit(size),
     getDistance(tail, tip) / 2,
   );
-  const getBarb = angle => ({
+  const getHeadCorner = angle => ({
     x: tip.x - headLength * Math.cos(direction + angle),
     y: tip.y - headLength * Math.sin(direction + angle),
   });
-  const head = [getBarb(ARROW_HEAD_ANGLE), tip, getBarb(-ARROW_HEAD_ANGLE)];
+  const head = [
+    getHeadCorner(ARROW_HEAD_ANGLE),
+    tip,
+    getHeadCorner(-ARROW_HEAD_ANGLE),
+  ];
   return getPolylinePath([tail, tip]) + getPolylinePath(head);
 }
 

@@ -26,8 +26,8 @@ export function extendStroke(stroke, position, size) {
     : {...stroke, points: [...points, point]};
 }
 
-/** A touch that barely moves is a slip, and leaves no mark. */
-export function isDeliberateStroke({points}, size) {
+/** A shorter drag is taken as accidental and adds no shape. */
+export function exceedsMinDragDistance({points}, size) {
   const [start, ...others] = points.map(point => toPosition(point, size));
   return others.some(other => getDistance(start, other) >= MIN_DRAG_DISTANCE);
 }

@@ -8,7 +8,7 @@ import {removeTemporaryDirectory} from '../../store/temporaryFiles';
 
 /**
  * Returns a function that writes a backup and offers it in the share sheet. That
- * resolves to the backup once it is shared, or to null when the user gives up.
+ * resolves to the backup once it is shared, or to null when the user cancels.
  * @param runTask See `useBackupTask`.
  */
 export function useExportFlow(runTask) {

@@ -55,8 +55,8 @@ export function ReportHeaderPreview({profile, logoDisplayUri}) {
           <PaperText
             variant="captionStrong"
             color="accent"
-            style={[styles.smallPrint, styles.kicker]}>
-            {t('businessProfile.preview.kicker')}
+            style={[styles.smallPrint, styles.eyebrow]}>
+            {t('businessProfile.preview.eyebrow')}
           </PaperText>
           <View style={[styles.placeholderLine, styles.titleLine]} />
           <View style={styles.placeholderLine} />
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   contacts: {maxWidth: '42%'},
   smallPrint: {fontSize: 10, lineHeight: 14},
   body: {gap: 6},
-  kicker: {textTransform: 'uppercase', letterSpacing: 1},
+  eyebrow: {textTransform: 'uppercase', letterSpacing: 1},
   placeholderLine: {
     width: '80%',
     height: 6,

@@ -62,7 +62,7 @@ export function CameraHeader({
             label={t('camera.torch')}
             color={isTorchOn ? 'onAccent' : 'text'}
             onPress={onToggleTorch}
-            style={isTorchOn && styles.litTorch}
+            style={isTorchOn && styles.activeTorch}
           />
         )}
       </Header>
@@ -83,5 +83,5 @@ export function CameraHeader({
 
 const styles = StyleSheet.create({
   steps: {marginHorizontal: spacing.lg, marginBottom: spacing.sm},
-  litTorch: {borderRadius: radius.full, backgroundColor: colors.warning},
+  activeTorch: {borderRadius: radius.full, backgroundColor: colors.warning},
 });

@@ -44,7 +44,7 @@ export function CameraRefusal({access, session, isContinuous}) {
               isCompact
               variant="secondary"
               label={t('common.tryAgain')}
-              onPress={access.retry}
+              onPress={access.recheckStatus}
             />
           )}
           {isContinuous && (

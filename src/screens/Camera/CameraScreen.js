@@ -36,10 +36,10 @@ export function CameraScreen({navigation, route: {params}}) {
   const [cameraDetails, setCameraDetails] = useState(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
 
-  const leave = useEffectEvent(() => leaveCamera(navigation, params));
+  const closeScreen = useEffectEvent(() => leaveCamera(navigation, params));
   useEffect(() => {
     if (session.isFinished) {
-      leave();
+      closeScreen();
     }
   }, [session.isFinished]);
   useAndroidBack(session.close, isFocused);

@@ -13,9 +13,12 @@ const ACTIONS = Object.keys(ACTION_STEPS).map(name => ({name}));
 export function Slider({label, value, onChange}) {
   const [width, setWidth] = useState(0);
   const changeValue = next => onChange(clamp(next, 0, 1));
-  const followTouch = ({x}) =>
+  const changeValueAtTouch = ({x}) =>
     changeValue((x - THUMB_SIZE / 2) / (width - THUMB_SIZE));
-  const dragProps = useTouchDrag({onStart: followTouch, onMove: followTouch});
+  const dragProps = useTouchDrag({
+    onStart: changeValueAtTouch,
+    onMove: changeValueAtTouch,
+  });
   const percentage = Math.round(value * 100);
   return (
     <View

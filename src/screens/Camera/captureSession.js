@@ -2,11 +2,11 @@ import {getPhotoOwner} from '../../domain/photos';
 import {getPairsMissingSlot} from '../../domain/progress';
 
 /**
- * Where the camera is in a visit. `passedIds` lists the pairs (or the issue)
+ * Where the camera is in a visit. `visitedIds` lists the pairs (or the issue)
  * that were shot or skipped, so the camera moves on before a shot is stored.
  */
 export const INITIAL_SESSION = {
-  passedIds: [],
+  visitedIds: [],
   lastTarget: null,
   isRetaking: false,
   pendingCount: 0,
@@ -24,7 +24,7 @@ export function getCurrentTarget(job, session, {slot, target}) {
     ? [target].filter(item => getPhotoOwner(job, item))
     : getPairsMissingSlot(job, slot).map(pair => ({pairId: pair.id, slot}));
   return (
-    candidates.find(item => !session.passedIds.includes(getTargetId(item))) ??
+    candidates.find(item => !session.visitedIds.includes(getTargetId(item))) ??
     null
   );
 }
@@ -32,7 +32,7 @@ export function getCurrentTarget(job, session, {slot, target}) {
 export function skipTarget(session, target) {
   return {
     ...session,
-    passedIds: [...session.passedIds, getTargetId(target)],
+    visitedIds: [...session.visitedIds, getTargetId(target)],
     isRetaking: false,
   };
 }
@@ -57,7 +57,7 @@ export function failShot(session, {target, isRetake}) {
   }
   return {
     ...finished,
-    passedIds: session.passedIds.filter(id => id !== getTargetId(target)),
+    visitedIds: session.visitedIds.filter(id => id !== getTargetId(target)),
     ...(session.lastTarget === target && {lastTarget: null, isRetaking: false}),
   };
 }

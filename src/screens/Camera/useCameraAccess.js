@@ -33,6 +33,6 @@ export function useCameraAccess() {
     status,
     isRefused: status !== 'checking' && status !== 'granted',
     reportUnavailable: () => setStatus('unavailable'),
-    retry: () => setRetryCount(count => count + 1),
+    recheckStatus: () => setRetryCount(count => count + 1),
   };
 }

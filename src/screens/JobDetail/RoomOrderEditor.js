@@ -18,7 +18,7 @@ import {useEditJob} from '../../hooks/useEditJob';
 import {useRoomMenuItems} from '../../hooks/useRoomMenuItems';
 import {spacing} from '../../theme';
 
-/** Takes the place of Job detail while rooms are moved, renamed or deleted. Each change is saved at once. */
+/** Replaces Job detail while rooms are moved, renamed or deleted. Each change is saved at once. */
 export function RoomOrderEditor({job, onDone}) {
   const {t} = useTranslation();
   const {openMenu} = useSheets();

@@ -72,13 +72,13 @@ export function PhotoViewerScreen({navigation, route}) {
   const kindName = getPhotoKindName(target);
   const captureText = getCaptureText(photo.metadata);
 
-  async function remove() {
+  async function removeAndClose() {
     if ((await removePhoto(target)) && navigation.isFocused()) {
       navigation.goBack();
     }
   }
 
-  function annotate() {
+  function openAnnotate() {
     setVersion('annotated');
     annotatePhoto(target);
   }
@@ -88,7 +88,7 @@ export function PhotoViewerScreen({navigation, route}) {
       <IconButton
         icon={Trash}
         label={t('photoViewer.remove')}
-        onPress={remove}
+        onPress={removeAndClose}
       />
     </Header>
   );
@@ -126,7 +126,7 @@ export function PhotoViewerScreen({navigation, route}) {
           <Button
             icon={Pencil}
             label={t('photoViewer.annotate')}
-            onPress={annotate}
+            onPress={openAnnotate}
           />
         )}
       </ButtonRow>

@@ -26,7 +26,7 @@ export function MissingPhotosBanner({job}) {
 
   const message = t('reportPreview.missing.message', {count});
   const emptyPairCount = getEmptyPairIds(job).length;
-  const gaps = PHOTO_SLOTS.map(slot => ({
+  const missingSlots = PHOTO_SLOTS.map(slot => ({
     slot,
     pairs: getPairsMissingSlot(job, slot),
   })).filter(({pairs}) => pairs.length > 0);
@@ -49,12 +49,12 @@ export function MissingPhotosBanner({job}) {
       title: message,
       message: t('reportPreview.missing.explanation'),
       items: [
-        ...gaps.map(gap => ({
+        ...missingSlots.map(missingSlot => ({
           icon: Camera,
-          label: t(`reportPreview.missing.${gap.slot}`, {
-            count: gap.pairs.length,
+          label: t(`reportPreview.missing.${missingSlot.slot}`, {
+            count: missingSlot.pairs.length,
           }),
-          onPress: () => openCamera(gap),
+          onPress: () => openCamera(missingSlot),
         })),
         emptyPairCount > 0 && {
           icon: Eraser,
@@ -70,7 +70,7 @@ export function MissingPhotosBanner({job}) {
     count === 1
       ? {
           label: t('reportPreview.missing.take'),
-          onPress: () => openCamera(gaps[0]),
+          onPress: () => openCamera(missingSlots[0]),
         }
       : {label: t('reportPreview.missing.fix'), onPress: showChoices};
   return <Banner message={message} action={action} />;

@@ -38,7 +38,10 @@ export function ReportPreview({source, format, onFormatChange, onRetry}) {
   const {HtmlView} = useServices();
   const imageCache = useImageCache();
   const options = {jobId: source.records.job.id, ...format};
-  const {send, cancel, phase} = useSendReport({...options, imageCache});
+  const {startSend, cancelSend, phase} = useSendReport({
+    ...options,
+    imageCache,
+  });
   const currentNumber = useFocusedSelector(state =>
     selectReportNumber(state, options),
   );
@@ -126,14 +129,14 @@ export function ReportPreview({source, format, onFormatChange, onRetry}) {
           <SendActions
             isRepeated={Boolean(repeatedReport)}
             isDisabled={!preview || phase !== 'idle'}
-            onSend={send}
+            onSend={startSend}
           />
         }
       />
       {phase === 'creating' && (
         <ProgressCard
           title={t('reportPreview.creatingPdf')}
-          onCancel={cancel}
+          onCancel={cancelSend}
         />
       )}
     </Screen>

@@ -10,22 +10,22 @@ function usePreparedReport(source, imageCache) {
   const dispatch = useDispatch();
   const {contentHash} = source;
   const [result, setResult] = useState({});
-  const prepare = useEffectEvent(options =>
+  const prepareReport = useEffectEvent(options =>
     dispatch(prepareImages(source, options)),
   );
 
   useEffect(() => {
     const abortController = new AbortController();
     const {signal} = abortController;
-    const update = fields =>
+    const updateResult = fields =>
       !signal.aborted && setResult({contentHash, ...fields});
-    prepare({
+    prepareReport({
       imageCache,
       signal,
-      onProgress: progress => update({progress}),
+      onProgress: progress => updateResult({progress}),
     }).then(
-      prepared => update({prepared}),
-      error => update({error}),
+      prepared => updateResult({prepared}),
+      error => updateResult({error}),
     );
     return () => abortController.abort();
   }, [contentHash, imageCache]);

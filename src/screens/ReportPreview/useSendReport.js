@@ -8,7 +8,7 @@ import {SentSheet} from './SentSheet';
 
 /**
  * @param options The options of `sendReport`, without `channel`.
- * @returns {{send: (channel: string) => Promise, cancel: Function, phase: 'idle' | 'creating' | 'sharing'}}
+ * @returns {{startSend: (channel: string) => Promise, cancelSend: Function, phase: 'idle' | 'creating' | 'sharing'}}
  */
 export function useSendReport(options) {
   const navigation = useNavigation();
@@ -17,10 +17,10 @@ export function useSendReport(options) {
   const [phase, setPhase] = useState('idle');
   const abortControllerRef = useRef(null);
 
-  const cancel = useCallback(() => abortControllerRef.current?.abort(), []);
+  const cancelSend = useCallback(() => abortControllerRef.current?.abort(), []);
 
   // Leaving the screen cancels, so that the composer never opens over another one.
-  useFocusEffect(useCallback(() => cancel, [cancel]));
+  useFocusEffect(useCallback(() => cancelSend, [cancelSend]));
 
   async function confirmSent({channel, report}) {
     const choice = await openSheet(SentSheet, {channel, report});
@@ -31,7 +31,7 @@ export function useSendReport(options) {
     }
   }
 
-  async function send(channel) {
+  async function startSend(channel) {
     if (abortControllerRef.current) {
       return;
     }
@@ -55,5 +55,5 @@ export function useSendReport(options) {
     }
   }
 
-  return {send, phase, cancel};
+  return {startSend, phase, cancelSend};
 }

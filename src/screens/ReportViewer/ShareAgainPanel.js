@@ -16,7 +16,7 @@ export function ShareAgainPanel({reportId}) {
   const runAction = useRunAction();
   const [isSharing, setIsSharing] = useState(false);
 
-  async function share(channel) {
+  async function shareReport(channel) {
     setIsSharing(true);
     const result = await runAction(shareStoredReport({reportId, channel}));
     setIsSharing(false);
@@ -36,13 +36,13 @@ export function ShareAgainPanel({reportId}) {
           icon={Mail}
           label={t('reportViewer.mail')}
           isDisabled={isSharing}
-          onPress={() => share('mail')}
+          onPress={() => shareReport('mail')}
         />
         <Button
           icon={Share}
           label={t('reportViewer.share')}
           isDisabled={isSharing}
-          onPress={() => share('share')}
+          onPress={() => shareReport('share')}
         />
       </ButtonRow>
     </ActionPanel>

@@ -26,12 +26,12 @@ export function SlotButtons({jobId, pair, slot, isMainAction}) {
 
   const [first, second] = pair[`${slot}Uri`]
     ? [
-        {name: 'replace', icon: RefreshCw, run: replacePhoto},
-        {name: 'annotate', icon: Pencil, run: annotatePhoto},
+        {name: 'replace', icon: RefreshCw, runAction: replacePhoto},
+        {name: 'annotate', icon: Pencil, runAction: annotatePhoto},
       ]
     : [
-        {name: 'camera', icon: Camera, run: takePhoto},
-        {name: 'library', icon: Images, run: pickPhoto},
+        {name: 'camera', icon: Camera, runAction: takePhoto},
+        {name: 'library', icon: Images, runAction: pickPhoto},
       ];
 
   return (
@@ -42,14 +42,14 @@ export function SlotButtons({jobId, pair, slot, isMainAction}) {
         icon={width >= BUTTON_ICON_WIDTH && !hasLargeText && first.icon}
         label={t(`roomDetail.slot.${first.name}`)}
         aria-label={getLabel(first.name)}
-        onPress={() => first.run(target)}
+        onPress={() => first.runAction(target)}
         style={styles.firstButton}
       />
       <IconButton
         isFilled
         icon={second.icon}
         label={getLabel(second.name)}
-        onPress={() => second.run(target)}
+        onPress={() => second.runAction(target)}
       />
     </View>
   );

@@ -6,11 +6,11 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {BillingNotice} from '../../components/BillingNotice';
 import {ListRow} from '../../components/ListRow';
 import {SectionHeader} from '../../components/SectionHeader';
-import {StoreNotice} from '../../components/StoreNotice';
+import {useBillingRequest} from '../../hooks/useBillingRequest';
 import {useSendAccess} from '../../hooks/useSendAccess';
-import {useStoreRequest} from '../../hooks/useStoreRequest';
 import {selectBillingStatus, selectEntitlement} from '../../store/selectors';
 import {colors} from '../../theme';
 import {formatDate} from '../../utils/dates';
@@ -41,7 +41,8 @@ function AccessRow() {
 function RestoreRow() {
   const {t} = useTranslation();
   const {unlocked, lastRestoreAt} = useSelector(selectEntitlement);
-  const {runningName, outcome, startRequest, retryRequest} = useStoreRequest();
+  const {runningName, outcome, startRequest, retryRequest} =
+    useBillingRequest();
   const isRestoring = runningName === 'restore';
   // "Nothing to restore" and "Waiting for approval" would contradict the row above.
   const isAlreadyUnlocked =
@@ -62,7 +63,7 @@ function RestoreRow() {
   return (
     <>
       {outcome && (
-        <StoreNotice
+        <BillingNotice
           outcome={isAlreadyUnlocked ? {status: 'alreadyUnlocked'} : outcome}
           onRetry={retryRequest}
         />

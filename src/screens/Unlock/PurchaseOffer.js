@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {ActionPanel} from '../../components/ActionPanel';
+import {BillingNotice} from '../../components/BillingNotice';
 import {Button} from '../../components/Button';
-import {StoreNotice} from '../../components/StoreNotice';
 import {useLayout} from '../../components/useLayout';
-import {useStoreRequest} from '../../hooks/useStoreRequest';
+import {useBillingRequest} from '../../hooks/useBillingRequest';
 import {selectBillingStatus} from '../../store/selectors';
 import {UnlockSummary} from './UnlockSummary';
 
@@ -32,7 +32,8 @@ export function PurchaseOffer() {
   const {t} = useTranslation();
   const {hasLargeText} = useLayout();
   const {price, hasPendingPurchase} = useSelector(selectBillingStatus);
-  const {runningName, outcome, startRequest, retryRequest} = useStoreRequest();
+  const {runningName, outcome, startRequest, retryRequest} =
+    useBillingRequest();
 
   useEffect(() => {
     startRequest('load');
@@ -42,7 +43,7 @@ export function PurchaseOffer() {
   const isRestoring = runningName === 'restore';
   const visibleOutcome = getVisibleOutcome(outcome, hasPendingPurchase);
   const notice = visibleOutcome && (
-    <StoreNotice outcome={visibleOutcome} onRetry={retryRequest} />
+    <BillingNotice outcome={visibleOutcome} onRetry={retryRequest} />
   );
 
   // In large text, a notice in the panel could push the buttons off the screen.

@@ -27,10 +27,10 @@ function getMessage(t, {status, storeMessage, reason}) {
 }
 
 /**
- * Words the outcome of a purchase or a restore.
+ * Describes the outcome of a purchase or a restore.
  * @param {Function} props.onRetry Offered when the store was unreachable.
  */
-export function StoreNotice({outcome, onRetry}) {
+export function BillingNotice({outcome, onRetry}) {
   const {t} = useTranslation();
   const message = getMessage(t, outcome);
 

@@ -10,7 +10,7 @@ const ACTIONS = {load: loadProduct, buy: buyUnlock, restore: restorePurchases};
  * Tracks a screen's latest request to the app store. `startRequest` takes a key
  * of `ACTIONS`; `runningName` is that key until `outcome` is set.
  */
-export function useStoreRequest() {
+export function useBillingRequest() {
   const dispatch = useDispatch();
   const [{name, outcome}, setRequest] = useState({});
   const controllerRef = useRef(null);
