@@ -6,7 +6,7 @@ import {convertPathToUri, getBaseName} from './paths';
 /** iOS lets a WebView read one directory, so the page's images must be in the cache too. */
 const CACHE_URI = convertPathToUri(CachesDirectoryPath);
 
-export function HtmlView({accessibilityLabel, onError, onLoad, path, style}) {
+export function HtmlView({accessibilityLabel, onError, path, style}) {
   const uri = convertPathToUri(path);
 
   // WebKit may report the directory with its symbolic links resolved.
@@ -40,7 +40,7 @@ export function HtmlView({accessibilityLabel, onError, onLoad, path, style}) {
       setSupportMultipleWindows={false}
       // Android's font scale would overflow the fixed-size pages.
       textZoom={100}
-      onLoad={() => onLoad?.()}
+
       onError={handleLoadError}
       onContentProcessDidTerminate={handleProcessExit}
       onRenderProcessGone={handleProcessExit}

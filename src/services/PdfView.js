@@ -1,15 +1,8 @@
-import {useEffect, useEffectEvent} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import PdfRendererView from 'react-native-pdf-renderer';
 import {convertPathToUri} from './paths';
 
-export function PdfView({accessibilityLabel, onError, onLoad, path, style}) {
-  // The library has no load event, and iOS may send no initial page change.
-  const handleOpen = useEffectEvent(() => onLoad?.());
-  useEffect(() => {
-    handleOpen();
-  }, [path]);
-
+export function PdfView({accessibilityLabel, onError, path, style}) {
   return (
     <View accessibilityLabel={accessibilityLabel} style={style}>
       <PdfRendererView

@@ -19,7 +19,7 @@ function getFrameStyle({width, height}, layoutWidth) {
 }
 
 export function createHtmlView(getDisplayUri) {
-  return function HtmlView({path, accessibilityLabel, style, onLoad, onError}) {
+  return function HtmlView({path, accessibilityLabel, style, onError}) {
     const [size, setSize] = useState({width: 0, height: 0});
     const [layoutWidth, setLayoutWidth] = useState(null);
 
@@ -33,7 +33,6 @@ export function createHtmlView(getDisplayUri) {
       );
       contentDocument.documentElement.style.scrollbarWidth = 'none';
       setLayoutWidth(getLayoutWidth(contentDocument));
-      onLoad?.();
     }
 
     return (

@@ -32,12 +32,11 @@ async function renderPdf(url) {
 }
 
 export function createPdfView(getDisplayUri) {
-  return function PdfView({path, accessibilityLabel, style, onLoad, onError}) {
+  return function PdfView({path, accessibilityLabel, style, onError}) {
     const pagesRef = useRef(null);
 
     const showPages = useEffectEvent(canvases => {
       pagesRef.current.replaceChildren(...canvases);
-      onLoad?.();
     });
     const reportError = useEffectEvent(error => onError?.(error));
 
