@@ -1,14 +1,9 @@
 import {
   ARROW,
+  createLibraryWithPhoto,
   createPhotoLibrary,
   expectFilesToMatchRecords,
 } from '../support/photoLibrary';
-
-async function createLibraryWithPhoto() {
-  const library = await createPhotoLibrary();
-  await library.pickPhoto();
-  return library;
-}
 
 const createLine = pointCount => ({
   type: 'line',

@@ -10,7 +10,7 @@ import {
   createImage,
   createPhotoLibrary,
   expectFilesToMatchRecords,
-  holdResizing,
+  pauseResizing,
 } from '../support/photoLibrary';
 
 const createLargeImage = () => createImage({width: 4096, height: 64});
@@ -18,11 +18,11 @@ const createLargeImage = () => createImage({width: 4096, height: 64});
 /** Takes a large photo and stops just before its resized file replaces it. */
 async function createLibraryDuringResize() {
   const library = await createPhotoLibrary();
-  const gate = holdResizing(library.services);
+  const resizePause = pauseResizing(library.services);
   await library.takePhoto({content: createLargeImage()});
-  await gate.started;
+  await resizePause.started;
   async function finishResizing() {
-    gate.release();
+    resizePause.release();
     await library.finishResizing();
   }
   return {...library, finishResizing};

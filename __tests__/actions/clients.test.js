@@ -8,20 +8,13 @@ import {createJob} from '../../src/actions/jobs';
 import {commitChanges} from '../../src/actions/commitChanges';
 import {createLibraryWithJob} from '../support/createTestLibrary';
 import {
-  createPhotoLibrary,
+  createLibraryWithAnnotatedPhoto,
   expectFilesToMatchRecords,
 } from '../support/photoLibrary';
 import {
   injectFaultAtEachOperation,
   STORAGE_FAULTS,
 } from '../support/storageFaults';
-
-async function createLibraryWithAnnotatedPhoto() {
-  const library = await createPhotoLibrary();
-  await library.pickPhoto();
-  await library.annotatePhoto();
-  return library;
-}
 
 async function addPropertyWithJob({dispatch}, clientId) {
   const propertyId = await dispatch(saveProperty({clientId, label: 'Annexe'}));

@@ -1,3 +1,4 @@
+import {GATED_ENTITLEMENT} from '../../dev/sampleData/sampleRecords';
 import {
   applyPurchaseUpdate,
   syncPurchases,
@@ -6,7 +7,6 @@ import {buyUnlock} from '../../src/actions/purchases';
 import {
   createGatedLibrary,
   flushPromises,
-  GATED_ENTITLEMENT,
   readStoredEntitlement,
 } from '../support/purchases';
 

@@ -1,3 +1,4 @@
+import {GATED_ENTITLEMENT} from '../../dev/sampleData/sampleRecords';
 import {
   buyUnlock,
   loadProduct,
@@ -7,7 +8,6 @@ import {STORE_TIMEOUT_MS} from '../../src/actions/storeTimeout';
 import {
   createGatedLibrary,
   flushPromises,
-  GATED_ENTITLEMENT,
   readStoredEntitlement,
 } from '../support/purchases';
 

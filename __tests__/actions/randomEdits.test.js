@@ -37,7 +37,7 @@ const listFilledTargets = job =>
   listTargets(job).filter(target => getPhoto(job, target));
 const listRooms = job => job.rooms;
 
-const edit = transformJob => (library, subject) =>
+const createEditStep = transformJob => (library, subject) =>
   library.store.dispatch(
     editJob(library.jobId, job => transformJob(job, subject)),
   );
@@ -61,36 +61,49 @@ const EDITS = {
     listFilledTargets,
     ({store, jobId}, target) => store.dispatch(deletePhoto({jobId, target})),
   ],
-  addRoom: [() => ['Hall'], edit((job, name) => addRoom(job, {name}))],
-  deleteRoom: [listRooms, edit((job, {id}) => deleteRoom(job, {roomId: id}))],
+  addRoom: [
+    () => ['Hall'],
+    createEditStep((job, name) => addRoom(job, {name})),
+  ],
+  deleteRoom: [
+    listRooms,
+    createEditStep((job, {id}) => deleteRoom(job, {roomId: id})),
+  ],
   moveRoom: [
     job => job.rooms.slice(1),
-    edit((job, {order}) => moveRoom(job, {fromIndex: order, toIndex: 0})),
+    createEditStep((job, {order}) =>
+      moveRoom(job, {fromIndex: order, toIndex: 0}),
+    ),
   ],
   extendNote: [
     listRooms,
-    edit((job, {id, note}) => setRoomNote(job, {roomId: id, note: `${note}a`})),
+    createEditStep((job, {id, note}) =>
+      setRoomNote(job, {roomId: id, note: `${note}a`}),
+    ),
   ],
-  addPair: [listRooms, edit((job, {id}) => addPhotoPair(job, {roomId: id}))],
+  addPair: [
+    listRooms,
+    createEditStep((job, {id}) => addPhotoPair(job, {roomId: id})),
+  ],
   deletePair: [
     job => job.photoPairs,
-    edit((job, {id}) => deletePhotoPairs(job, {pairIds: [id]})),
+    createEditStep((job, {id}) => deletePhotoPairs(job, {pairIds: [id]})),
   ],
   toggleItem: [
     job => job.checklistItems,
-    edit((job, {id, done}) =>
+    createEditStep((job, {id, done}) =>
       setChecklistItemsDone(job, {itemIds: [id], done: !done}),
     ),
   ],
   addIssue: [
     listRooms,
-    edit((job, {id}) =>
+    createEditStep((job, {id}) =>
       saveIssue(job, {type: 'stain', description: 'Ink', roomId: id}),
     ),
   ],
   deleteIssue: [
     job => job.issues,
-    edit((job, {id}) => deleteIssue(job, {issueId: id})),
+    createEditStep((job, {id}) => deleteIssue(job, {issueId: id})),
   ],
 };
 

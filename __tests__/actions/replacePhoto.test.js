@@ -3,6 +3,7 @@ import {editJob} from '../../src/actions/jobs';
 import {setJobDetails} from '../../src/domain/jobs';
 import {
   createImage,
+  createLibraryWithAnnotatedPhoto,
   createPhotoLibrary,
   expectFilesToMatchRecords,
 } from '../support/photoLibrary';
@@ -21,9 +22,7 @@ function failRecordWrites({keyValueStorage}, onWrite) {
 }
 
 async function createSentLibraryWithAnnotation() {
-  const library = await createPhotoLibrary();
-  await library.pickPhoto();
-  await library.annotatePhoto();
+  const library = await createLibraryWithAnnotatedPhoto();
   const job = {...library.getJob(), status: 'sent'};
   await library.store.dispatch(commitChanges({jobs: {[job.id]: job}}));
   return library;

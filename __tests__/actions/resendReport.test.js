@@ -66,9 +66,10 @@ describe('sending a sent job again', () => {
     photo: library => library.pickPhoto(),
     client: ({store, clientId}) =>
       store.dispatch(saveClient({id: clientId, name: 'Elm House'})),
-    logo: ({commit}) => commit({businessProfile: {logoUri: 'photos/logo.png'}}),
-    profile: ({commit}) =>
-      commit({businessProfile: {companyName: 'Sample Cleaning Co.'}}),
+    logo: ({saveRecords}) =>
+      saveRecords({businessProfile: {logoUri: 'photos/logo.png'}}),
+    profile: ({saveRecords}) =>
+      saveRecords({businessProfile: {companyName: 'Sample Cleaning Co.'}}),
   };
 
   test.each(Object.keys(CHANGES))(

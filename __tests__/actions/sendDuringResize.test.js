@@ -1,13 +1,13 @@
-import {createImage, holdResizing} from '../support/photoLibrary';
+import {createImage, pauseResizing} from '../support/photoLibrary';
 import {createReportLibrary} from '../support/reportLibrary';
 
 async function sendDuringResize() {
   const library = await createReportLibrary();
-  const gate = holdResizing(library.services);
+  const resizePause = pauseResizing(library.services);
   await library.takePhoto({content: createImage({width: 4096, height: 64})});
-  await gate.started;
+  await resizePause.started;
   const sending = library.send();
-  gate.release();
+  resizePause.release();
   await sending;
   await library.finishResizing();
   return library;

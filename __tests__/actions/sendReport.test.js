@@ -175,7 +175,7 @@ describe('the quota', () => {
 describe('the report number', () => {
   test('continues above every stored report', async () => {
     const library = await createReportLibrary();
-    await library.commit({
+    await library.saveRecords({
       reports: {old: {id: 'old', jobId: 'deleted', reportNumber: 41}},
     });
 
@@ -264,7 +264,7 @@ describe('a change while the composer is open', () => {
   test('keeps a purchase', async () => {
     const library = await createReportLibrary();
     runDuringMail(library.services, () =>
-      library.commit({entitlement: {unlocked: true}}),
+      library.saveRecords({entitlement: {unlocked: true}}),
     );
 
     await library.send();

@@ -5,7 +5,10 @@ import {seedLongTextLibrary} from '../../dev/sampleData/seedLongTextLibrary';
 import {exportBackup, shareBackup} from '../../src/actions/exportBackup';
 import {deleteJob} from '../../src/actions/jobs';
 import {createTestServices} from '../support/createTestLibrary';
-import {createPhotoLibrary} from '../support/photoLibrary';
+import {
+  createLibraryWithAnnotatedPhoto,
+  createPhotoLibrary,
+} from '../support/photoLibrary';
 import {
   exportArchive,
   importArchive,
@@ -13,13 +16,6 @@ import {
   readLibraryContent,
   unzipEntries,
 } from './support/archives';
-
-async function createLibraryWithAnnotatedPhoto() {
-  const library = await createPhotoLibrary();
-  await library.pickPhoto();
-  await library.annotatePhoto();
-  return library;
-}
 
 const readData = archive =>
   JSON.parse(Buffer.from(unzipEntries(archive)['data.json']));

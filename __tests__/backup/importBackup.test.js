@@ -4,7 +4,10 @@ import {importBackupFile} from '../../dev/backup/importBackupFile';
 import {commitChanges} from '../../src/actions/commitChanges';
 import {openLibrary} from '../../src/store/openLibrary';
 import {changeRecords} from '../../src/store/records';
-import {createPhotoLibrary} from '../support/photoLibrary';
+import {
+  createLibraryWithPhoto,
+  createPhotoLibrary,
+} from '../support/photoLibrary';
 import {
   injectFaultAtEachOperation,
   STORAGE_FAULTS,
@@ -25,12 +28,6 @@ import {
 const ARCHIVE = createHandWrittenBackup({
   reports: [{...REPORT, reportNumber: 41}],
 });
-
-async function createLibraryWithPhoto() {
-  const library = await createPhotoLibrary();
-  await library.pickPhoto();
-  return library;
-}
 
 const listDatasetIds = ({services}) =>
   fs.readdirSync(services.fileSystem.libraryDirectory);

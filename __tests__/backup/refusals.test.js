@@ -2,6 +2,7 @@ import {MAX_DATA_BYTES, MAX_FILE_BYTES} from '../../src/backup/limits';
 import {encodeEndRecords} from '../../src/backup/zip/encodeHeaders';
 import {CENTRAL_HEADER} from '../../src/backup/zip/structures';
 import {createLibraryWithJob} from '../support/createTestLibrary';
+import {ARROW} from '../support/photoLibrary';
 import {
   importArchive,
   readLibraryContent,
@@ -19,14 +20,6 @@ import {
 } from './support/handWrittenBackup';
 
 const VALID_BACKUP = createHandWrittenBackup();
-const ARROW = {
-  type: 'arrow',
-  color: 'red',
-  points: [
-    [0, 0],
-    [1, 1],
-  ],
-};
 
 const repeatRecord = (record, length) =>
   Array.from({length}, (_, index) => ({

@@ -187,7 +187,7 @@ describe('editing', () => {
 
 describe('a job at every limit', () => {
   const createText = length => '🧽'.repeat(length);
-  const repeat = (job, count, transformJob) =>
+  const applyRepeatedly = (job, count, transformJob) =>
     Array.from({length: count}).reduce(result => transformJob(result), job);
 
   function addAnnotatedPhoto(job, target) {
@@ -215,13 +215,13 @@ describe('a job at every limit', () => {
         note: createText(MAX_LENGTH.note),
       });
     }
-    job = repeat(job, MAX_COUNT_PER_JOB.checklistItems, result =>
+    job = applyRepeatedly(job, MAX_COUNT_PER_JOB.checklistItems, result =>
       addChecklistItem(result, {
         roomId,
         text: createText(MAX_LENGTH.checklistItem),
       }),
     );
-    job = repeat(job, MAX_COUNT_PER_JOB.issues, result =>
+    job = applyRepeatedly(job, MAX_COUNT_PER_JOB.issues, result =>
       saveIssue(result, {
         type: 'attention',
         roomId,

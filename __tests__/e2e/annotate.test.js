@@ -18,7 +18,7 @@ async function launchEditor(options) {
   const app = await launchPhotoApp({beforePhotoSize: PHOTO_SIZE, ...options});
   const openEditor = () =>
     openAnnotate(app, {jobId: app.jobId, target: app.target});
-  async function save() {
+  async function saveShapes() {
     await app.pressButton('Save');
     await getCanvas(app.page).waitFor({state: 'detached'});
   }
@@ -27,7 +27,7 @@ async function launchEditor(options) {
     return annotation?.shapes ?? [];
   }
   await openEditor();
-  return {...app, openEditor, save, readShapes};
+  return {...app, openEditor, saveShapes, readShapes};
 }
 
 async function readAnnotatedCopy(app) {
@@ -59,7 +59,7 @@ test.each([
     await app.page.getByRole('radio', {name: 'Circle'}).click();
     await app.page.getByRole('radio', {name: 'Yellow'}).click();
     await drawOnPhoto(app.page, TAIL, TIP);
-    await app.save();
+    await app.saveShapes();
 
     const {size, getPixel} = await readAnnotatedCopy(app);
     const isMarked = point => isMarkColor(getPixel(...point), 'yellow');
@@ -77,11 +77,11 @@ test('saved shapes can be undone when the photo is edited again', async () => {
   const app = await launchEditor();
   await drawOnPhoto(app.page, TAIL, TIP);
   await addLabel(app.page, [0.5, 0.2], 'Scratch');
-  await app.save();
+  await app.saveShapes();
 
   await app.openEditor();
   await app.pressButton('Undo');
-  await app.save();
+  await app.saveShapes();
 
   expect((await app.readShapes()).map(shape => shape.type)).toEqual(['arrow']);
 });
@@ -102,11 +102,11 @@ test('Undo brings back what Clear removed', async () => {
 test('saving after Clear removes the annotated copy', async () => {
   const app = await launchEditor();
   await drawOnPhoto(app.page, TAIL, TIP);
-  await app.save();
+  await app.saveShapes();
 
   await app.openEditor();
   await app.pressButton('Clear');
-  await app.save();
+  await app.saveShapes();
 
   expect((await app.readPhoto()).annotatedUri).toBeNull();
 });
@@ -114,11 +114,11 @@ test('saving after Clear removes the annotated copy', async () => {
 test('saving without a change is not an edit', async () => {
   const app = await launchEditor();
   await drawOnPhoto(app.page, TAIL, TIP);
-  await app.save();
+  await app.saveShapes();
   const savedJob = await app.readJob();
 
   await app.openEditor();
-  await app.save();
+  await app.saveShapes();
 
   expect(await app.readJob()).toEqual(savedJob);
 });
@@ -129,7 +129,7 @@ test('a label can be dragged, and its text stays as typed', async () => {
   await addLabel(app.page, [0.5, 0.2], text);
 
   await drawOnPhoto(app.page, [0.5, 0.2], [0.4, 0.8]);
-  await app.save();
+  await app.saveShapes();
 
   const points = [[expect.closeTo(0.4, 1), expect.closeTo(0.8, 1)]];
   expect(await app.readShapes()).toEqual([
@@ -145,7 +145,7 @@ test('a full disk is reported and the marks can be saved afterwards', async () =
   await app.pressButton('Save');
   await app.page.getByText('Your phone is out of storage').waitFor();
   app.services.faults.setDiskFull(false);
-  await app.save();
+  await app.saveShapes();
 
   expect(await app.readShapes()).toHaveLength(1);
 });

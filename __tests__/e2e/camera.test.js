@@ -3,12 +3,12 @@ import {getOrderedPairs} from '../../src/domain/photoPairs';
 import {countFilledSlots} from '../../src/domain/progress';
 import {getRoom} from '../../src/domain/rooms';
 import {listUnresizedUris} from '../../src/domain/unresizedPhotos';
-import {holdResizing} from '../support/photoLibrary';
+import {pauseResizing} from '../support/photoLibrary';
 import {waitUntil} from './support/launchApp';
 import {
   getShotNumber,
   launchPhotoApp,
-  leaveAndReturn,
+  runInBackground,
 } from './support/photoApp';
 
 async function openCamera(app, params = {slot: 'before'}) {
@@ -45,7 +45,7 @@ async function finishWithPhotos(app, photoCount) {
 test('twelve rapid taps fill twelve slots in order while no resize has finished', async () => {
   const numbers = Array.from({length: 12}, (_, index) => index + 1);
   const app = await launchCamera({roomNames: numbers.map(n => `Room ${n}`)});
-  const gate = holdResizing(app.services);
+  const resizePause = pauseResizing(app.services);
   const shutter = app.page.getByRole('button', {name: 'Take photo'});
   await shutter.click({trial: true});
 
@@ -55,7 +55,7 @@ test('twelve rapid taps fill twelve slots in order while no resize has finished'
     numbers,
   );
   await waitForCameraToClose(app);
-  gate.release();
+  resizePause.release();
 
   expect(await readShotNumbers(app)).toEqual(numbers);
 });
@@ -125,19 +125,19 @@ test('a failed save is reported and the camera stays on that slot', async () => 
 
 test('Library opens again while its previous photo is being resized', async () => {
   const app = await launchCamera();
-  const gate = holdResizing(app.services);
+  const resizePause = pauseResizing(app.services);
   async function pickPhoto() {
     const paths = [await app.createImageFile()];
     app.services.photoPicker.setNextResult({paths});
     await app.pressButton('Library');
   }
   await pickPhoto();
-  await gate.started;
+  await resizePause.started;
 
   await pickPhoto();
 
   await app.page.getByText('Before photo 3 of 3').waitFor();
-  gate.release();
+  resizePause.release();
   await app.pressButton('Skip');
   await waitForCameraToClose(app);
   expect(countFilledSlots((await app.readJob()).photoPairs, 'before')).toBe(2);
@@ -169,7 +169,7 @@ test('the camera stops while the app is in the background', async () => {
   const frame = page.getByTestId('camera-view').locator('img');
   await frame.waitFor();
 
-  await leaveAndReturn(page, () => frame.waitFor({state: 'detached'}));
+  await runInBackground(page, () => frame.waitFor({state: 'detached'}));
 
   await frame.waitFor();
   expect(await frame.count()).toBe(1);
@@ -184,7 +184,7 @@ test('shots tapped just before the app leaves the foreground are stored', async 
   camera.capturePhoto = options => released.then(() => capturePhoto(options));
   await takePhotos(app.page, 2);
 
-  await leaveAndReturn(app.page, () => {
+  await runInBackground(app.page, () => {
     releaseCapture();
     return waitForCameraToClose(app);
   });
@@ -254,7 +254,7 @@ describe('permissions', () => {
 
     await app.pressButton('Open settings');
     await waitUntil(() => permissions.getOpenSettingsCount() === 1);
-    await leaveAndReturn(app.page, () =>
+    await runInBackground(app.page, () =>
       permissions.setCameraStatus('granted'),
     );
 

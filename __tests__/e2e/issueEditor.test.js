@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import {getSamplePhotoPath} from '../../dev/sampleData/sampleImages';
 import {listUnresizedUris} from '../../src/domain/unresizedPhotos';
-import {holdResizing} from '../support/photoLibrary';
+import {pauseResizing} from '../support/photoLibrary';
 import {openJobScreen, openRoom, seedSampleJob} from './support/jobScreens';
 import {waitUntil} from './support/launchApp';
 
@@ -120,11 +120,11 @@ test('a new issue is not stored while the camera waits for its photo', async () 
 
 test('a photo removed while it is being resized stays removed', async () => {
   const {page, services, press, getField, readJob} = await openNewIssue();
-  const gate = holdResizing(services);
+  const resizePause = pauseResizing(services);
   await getField('Description').fill('Wine stain');
 
   await press('Camera', 'Take photo', 'Remove photo');
-  gate.release();
+  resizePause.release();
   await waitUntil(async () => listUnresizedUris(await readJob()).length === 0);
   await page.getByRole('button', {name: 'From this job'}).waitFor();
   await press('Save issue');

@@ -1,9 +1,6 @@
+import {GATED_ENTITLEMENT} from '../../dev/sampleData/sampleRecords';
 import {waitUntil} from './support/launchApp';
-import {
-  GATED_ENTITLEMENT,
-  launchGatedApp,
-  OFFLINE_MESSAGE,
-} from './support/launchGatedApp';
+import {launchGatedApp, OFFLINE_MESSAGE} from './support/launchGatedApp';
 
 test('after a purchase, one tap sends the gated report', async () => {
   const {seeded, attemptSend, pressButton, readState} = await launchGatedApp();

@@ -1,7 +1,7 @@
 import {buildReportContent} from '../../src/report/content';
 import {getImageBudget, MAX_HTML_BYTES} from '../../src/report/imageBudget';
 import {renderReport} from '../../src/report/renderReport';
-import {buildRecords, sizedImages} from './arbitraryReport';
+import {buildRecords, sizedImages} from './support/arbitraryReport';
 
 const BASE64_EXPANSION = 4 / 3;
 

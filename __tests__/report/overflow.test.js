@@ -6,11 +6,11 @@ import {buildReportContent} from '../../src/report/content';
 import {getContentArea, PAPER_SIZES} from '../../src/report/geometry';
 import {renderReport} from '../../src/report/renderReport';
 import {
-  buildRecords,
   FRAGMENTS,
+  buildRecords,
   recordsArbitrary,
   sizedImages,
-} from './arbitraryReport';
+} from './support/arbitraryReport';
 
 const RUN_COUNT = Number(process.env.REPORT_RUN_COUNT ?? 4);
 const FONTS = {

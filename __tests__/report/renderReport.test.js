@@ -5,7 +5,11 @@ import {buildReportContent} from '../../src/report/content';
 import {getContentArea} from '../../src/report/geometry';
 import {wrapText} from '../../src/report/measureText';
 import {renderReport} from '../../src/report/renderReport';
-import {buildRecords, recordsArbitrary, sizedImages} from './arbitraryReport';
+import {
+  buildRecords,
+  recordsArbitrary,
+  sizedImages,
+} from './support/arbitraryReport';
 
 const LANDSCAPE = '1280x960';
 const PORTRAIT = '960x1280';

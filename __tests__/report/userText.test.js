@@ -2,7 +2,7 @@ import {launchChromium} from '../../dev/launchChromium';
 import {buildReportContent} from '../../src/report/content';
 import {getReportFileName, getReportMessage} from '../../src/report/message';
 import {renderReport} from '../../src/report/renderReport';
-import {buildRecords, sizedImages} from './arbitraryReport';
+import {buildRecords, sizedImages} from './support/arbitraryReport';
 
 const MARKUP_TEXT = `<script>&amp;"'</style></title>`;
 

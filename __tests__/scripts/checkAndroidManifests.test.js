@@ -1,6 +1,6 @@
 import {checkAndroidManifests} from '../../scripts/nativeChecks/checkAndroidManifests';
 import {PATHS} from '../../scripts/projectFiles';
-import {copyNativeProject} from './temporaryProject';
+import {copyNativeProject} from './support/temporaryProject';
 
 let project;
 

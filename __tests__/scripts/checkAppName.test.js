@@ -1,5 +1,5 @@
 import {checkAppName} from '../../scripts/nativeChecks/checkAppName';
-import {copyNativeProject} from './temporaryProject';
+import {copyNativeProject} from './support/temporaryProject';
 
 let project;
 

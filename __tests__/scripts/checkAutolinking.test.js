@@ -1,6 +1,6 @@
 import {checkAutolinking} from '../../scripts/nativeChecks/checkAutolinking';
 import {PATHS} from '../../scripts/projectFiles';
-import {copyNativeProject} from './temporaryProject';
+import {copyNativeProject} from './support/temporaryProject';
 
 test('reports a library that is not linked on one platform', () => {
   const project = copyNativeProject();

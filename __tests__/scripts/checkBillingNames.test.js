@@ -1,6 +1,6 @@
 import {checkBillingNames} from '../../scripts/nativeChecks/checkBillingNames';
 import {PATHS} from '../../scripts/projectFiles';
-import {copyNativeProject} from './temporaryProject';
+import {copyNativeProject} from './support/temporaryProject';
 
 const KOTLIN_MODULE = `${PATHS.androidSources}/billing/BillingModule.kt`;
 const SWIFT_MODULE = `${PATHS.iosSources}/BillingModule.swift`;

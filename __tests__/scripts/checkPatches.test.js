@@ -1,5 +1,5 @@
 import {checkPatches} from '../../scripts/nativeChecks/checkPatches';
-import {createEmptyProject} from './temporaryProject';
+import {createEmptyProject} from './support/temporaryProject';
 
 const LIBRARY_DIRECTORY = 'node_modules/@scope/library';
 const PATCH_PATH = 'patches/@scope+library+1.0.0.patch';

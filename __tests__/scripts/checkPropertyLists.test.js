@@ -1,6 +1,6 @@
 import {checkPropertyLists} from '../../scripts/nativeChecks/checkPropertyLists';
 import {PATHS} from '../../scripts/projectFiles';
-import {copyNativeProject} from './temporaryProject';
+import {copyNativeProject} from './support/temporaryProject';
 
 let project;
 

@@ -4,7 +4,10 @@ import {
   findForbiddenModules,
   getHermescCommand,
 } from '../../scripts/nativeChecks/checkReleaseBundle';
-import {NODE_MODULES_DIRECTORY, copyNativeProject} from './temporaryProject';
+import {
+  NODE_MODULES_DIRECTORY,
+  copyNativeProject,
+} from './support/temporaryProject';
 
 /** Metro follows the node_modules symbolic link only into a watched directory. */
 const METRO_CONFIG = `

@@ -1,5 +1,5 @@
 import {checkVersion} from '../../scripts/nativeChecks/checkVersion';
-import {copyNativeProject} from './temporaryProject';
+import {copyNativeProject} from './support/temporaryProject';
 
 let project;
 

@@ -1,6 +1,6 @@
 import {checkXcodeProject} from '../../scripts/nativeChecks/checkXcodeProject';
 import {PATHS} from '../../scripts/projectFiles';
-import {copyNativeProject} from './temporaryProject';
+import {copyNativeProject} from './support/temporaryProject';
 
 let project;
 

@@ -1,5 +1,5 @@
 import {getBuildNumber, getVersionedFiles} from '../../scripts/nativeVersion';
-import {copyNativeProject} from './temporaryProject';
+import {copyNativeProject} from './support/temporaryProject';
 
 const getVersionedTexts = version => {
   const project = copyNativeProject();

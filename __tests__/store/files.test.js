@@ -10,7 +10,7 @@ import {
   createTestDirectory,
   createTestLibrary,
 } from '../support/createTestLibrary';
-import {addFile, createLibraryWithPhoto} from './support';
+import {addFile, createLibraryWithPhotoFile} from './support/storedData';
 import {
   injectFaultAtEachOperation,
   STORAGE_FAULTS,
@@ -20,7 +20,7 @@ afterEach(() => jest.useRealTimers());
 
 describe('files', () => {
   test('are found after the container moves', async () => {
-    const {dataDirectory, uri} = await createLibraryWithPhoto();
+    const {dataDirectory, uri} = await createLibraryWithPhotoFile();
     const movedDirectory = path.join(createTestDirectory(), 'moved');
     fs.renameSync(dataDirectory, movedDirectory);
 
@@ -30,7 +30,7 @@ describe('files', () => {
   });
 
   test('are removed with their job', async () => {
-    const library = await createLibraryWithPhoto();
+    const library = await createLibraryWithPhotoFile();
 
     await library.store.dispatch(deleteJob(library.jobId));
 
@@ -38,7 +38,7 @@ describe('files', () => {
   });
 
   test('shared by two jobs stay when one of them is deleted', async () => {
-    const {store, files, jobId, uri} = await createLibraryWithPhoto();
+    const {store, files, jobId, uri} = await createLibraryWithPhotoFile();
     const otherJob = {...store.getState().jobs[jobId], id: 'other'};
     await store.dispatch(commitChanges({jobs: {[otherJob.id]: otherJob}}));
 
@@ -48,7 +48,7 @@ describe('files', () => {
   });
 
   test('stay until the task that retains them ends', async () => {
-    const library = await createLibraryWithPhoto();
+    const library = await createLibraryWithPhotoFile();
 
     const existedDuringTask = await library.files.retainFilesDuring(
       async () => {
@@ -64,7 +64,7 @@ describe('files', () => {
   });
 
   test('left unreferenced by an earlier launch are cleaned up', async () => {
-    const original = await createLibraryWithPhoto();
+    const original = await createLibraryWithPhotoFile();
     await addFile(original);
     const library = await original.restart();
 
@@ -105,7 +105,7 @@ test.each(STORAGE_FAULTS)(
   '%s while deleting a job leaves the whole job or nothing',
   async (_name, injectFault) => {
     const results = await injectFaultAtEachOperation({
-      createLibrary: createLibraryWithPhoto,
+      createLibrary: createLibraryWithPhotoFile,
       injectFault,
       runOperation: ({store, jobId}) => store.dispatch(deleteJob(jobId)),
     });

@@ -10,7 +10,7 @@ import {
   createTestLibrary,
   createTestServices,
 } from '../support/createTestLibrary';
-import {createLibraryWithPhoto, overwriteValue} from './support';
+import {createLibraryWithPhotoFile, overwriteValue} from './support/storedData';
 import {
   injectFaultAtEachOperation,
   STORAGE_FAULTS,
@@ -25,7 +25,7 @@ afterEach(() => jest.useRealTimers());
 describe('a failed load', () => {
   test('writes nothing after a read error', async () => {
     const services = createTestServices(
-      (await createLibraryWithPhoto()).dataDirectory,
+      (await createLibraryWithPhotoFile()).dataDirectory,
     );
     services.faults.setReadError(true);
 
@@ -45,7 +45,7 @@ describe('a failed load', () => {
   });
 
   async function emptyDatabase() {
-    const library = await createLibraryWithPhoto();
+    const library = await createLibraryWithPhotoFile();
     const {keyValueStorage} = library.services;
     await keyValueStorage.removeMany(await keyValueStorage.getAllKeys());
     return library;
@@ -88,7 +88,7 @@ describe.each([
   ['a row above the read limit', 'x'.repeat(3e6)],
 ])('a job stored as %s', (_name, value) => {
   async function corruptJob() {
-    const original = await createLibraryWithPhoto();
+    const original = await createLibraryWithPhotoFile();
     const otherJobId = await original.store.dispatch(
       copyJobStructure(original.jobId),
     );

@@ -7,14 +7,14 @@ import {
   createTestLibrary,
   createTestServices,
 } from '../support/createTestLibrary';
-import {createLibraryWithPhoto} from './support';
+import {createLibraryWithPhotoFile} from './support/storedData';
 
 const renameJob = (jobId, title) =>
   editJob(jobId, job => setJobDetails(job, {title}));
 
 describe('writing', () => {
   test('restores the same state after a restart', async () => {
-    const library = await createLibraryWithPhoto();
+    const library = await createLibraryWithPhotoFile();
 
     expect((await library.restart()).store.getState()).toEqual(
       library.store.getState(),

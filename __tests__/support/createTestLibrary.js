@@ -1,8 +1,8 @@
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
-
 import {createFakeServices} from '../../dev/fakes/createFakeServices';
+import {
+  createTemporaryDirectory,
+  removeDirectory,
+} from '../../dev/temporaryDirectory';
 import {saveClient, saveProperty} from '../../src/actions/clients';
 import {createJob} from '../../src/actions/jobs';
 import {openLibrary} from '../../src/store/openLibrary';
@@ -22,8 +22,8 @@ afterEach(async () => {
 
 /** Creates a directory that is removed after the current test. */
 export function createTestDirectory() {
-  const directory = mkdtempSync(path.join(tmpdir(), 'shineproof-test-'));
-  cleanUpTasks.push(() => rmSync(directory, {recursive: true, force: true}));
+  const directory = createTemporaryDirectory();
+  cleanUpTasks.push(() => removeDirectory(directory));
   return directory;
 }
 

@@ -79,15 +79,27 @@ export async function createPhotoLibrary(options) {
   return addPhotoSteps(library, library.jobId);
 }
 
+export async function createLibraryWithPhoto() {
+  const library = await createPhotoLibrary();
+  await library.pickPhoto();
+  return library;
+}
+
+export async function createLibraryWithAnnotatedPhoto() {
+  const library = await createLibraryWithPhoto();
+  await library.annotatePhoto();
+  return library;
+}
+
 /**
  * Makes each resize finish its work and then wait. Resolves `started` when the
  * first one is waiting; `release()` lets all of them return.
  */
-export function holdResizing({imageProcessor}) {
+export function pauseResizing({imageProcessor}) {
   const {resizeImage} = imageProcessor;
-  const gate = {};
-  const released = new Promise(resolve => (gate.release = resolve));
-  gate.started = new Promise(resolve => {
+  const resizePause = {};
+  const released = new Promise(resolve => (resizePause.release = resolve));
+  resizePause.started = new Promise(resolve => {
     imageProcessor.resizeImage = async options => {
       const result = await resizeImage(options);
       resolve();
@@ -95,7 +107,7 @@ export function holdResizing({imageProcessor}) {
       return result;
     };
   });
-  return gate;
+  return resizePause;
 }
 
 /** Expects a file for every stored URI, and no other file. */

@@ -1,14 +1,6 @@
+import {GATED_ENTITLEMENT} from '../../dev/sampleData/sampleRecords';
 import {commitChanges} from '../../src/actions/commitChanges';
-import {
-  FREE_SEND_LIMIT,
-  INITIAL_ENTITLEMENT,
-} from '../../src/domain/entitlement';
 import {createTestLibrary} from './createTestLibrary';
-
-export const GATED_ENTITLEMENT = {
-  ...INITIAL_ENTITLEMENT,
-  freeSendsUsed: FREE_SEND_LIMIT,
-};
 
 afterEach(() => jest.useRealTimers());
 

@@ -25,12 +25,12 @@ function stubPdfGenerator({pdfGenerator, fileSystem}) {
 export async function createReportLibrary({entitlement, ...options} = {}) {
   const library = await createPhotoLibrary(options);
   const {store, services, jobId} = library;
-  const commit = changes => store.dispatch(commitChanges(changes));
+  const saveRecords = changes => store.dispatch(commitChanges(changes));
   await library.pickPhoto();
-  await commit({entitlement});
+  await saveRecords({entitlement});
   return {
     ...library,
-    commit,
+    saveRecords,
     pdfRequests: stubPdfGenerator(services),
     send: sendOptions =>
       store.dispatch(

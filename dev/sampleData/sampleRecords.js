@@ -7,6 +7,10 @@ import {
   getRoomChecklist,
   setChecklistItemsDone,
 } from '../../src/domain/checklists';
+import {
+  FREE_SEND_LIMIT,
+  INITIAL_ENTITLEMENT,
+} from '../../src/domain/entitlement';
 import {buildJob} from '../../src/domain/jobs';
 import {setPhoto} from '../../src/domain/photos';
 import {createStarterRecords} from '../../src/domain/starterContent';
@@ -22,6 +26,11 @@ export const ROOM_SCENES = {
   'Living room': {sceneName: 'livingRoom', orientation: 'landscape'},
   'Dining room': {sceneName: 'diningRoom', orientation: 'landscape'},
   Hallway: {sceneName: 'hallway', orientation: 'portrait'},
+};
+
+export const GATED_ENTITLEMENT = {
+  ...INITIAL_ENTITLEMENT,
+  freeSendsUsed: FREE_SEND_LIMIT,
 };
 
 export const buildClient = fields => ({

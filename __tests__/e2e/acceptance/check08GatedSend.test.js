@@ -1,4 +1,5 @@
 import {getButton} from '../../../dev/automation/controls';
+import {GATED_ENTITLEMENT} from '../../../dev/sampleData/sampleRecords';
 import {seedSentReport} from '../../../dev/sampleData/seedSentReports';
 import {launchApp} from '../support/launchApp';
 import {readPdf} from '../support/readPdf';
@@ -6,7 +7,7 @@ import {openPreview} from '../support/reportSteps';
 
 async function seedUsedQuota(services) {
   const library = await seedSentReport(services);
-  await library.saveRecords({entitlement: {freeSendsUsed: 3}});
+  await library.saveRecords({entitlement: GATED_ENTITLEMENT});
   return library;
 }
 

@@ -1,8 +1,5 @@
-import {
-  GATED_ENTITLEMENT,
-  launchGatedApp,
-  OFFLINE_MESSAGE,
-} from '../support/launchGatedApp';
+import {GATED_ENTITLEMENT} from '../../../dev/sampleData/sampleRecords';
+import {launchGatedApp, OFFLINE_MESSAGE} from '../support/launchGatedApp';
 
 test('offline, Buy shows the offline message and keeps the entitlement', async () => {
   const {services, attemptSend, pressButton, waitForText, readEntitlement} =

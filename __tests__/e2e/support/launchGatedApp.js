@@ -1,17 +1,9 @@
 import {pressButton} from '../../../dev/automation/controls';
+import {GATED_ENTITLEMENT} from '../../../dev/sampleData/sampleRecords';
 import {seedSampleLibrary} from '../../../dev/sampleData/seedSampleLibrary';
-import {
-  FREE_SEND_LIMIT,
-  INITIAL_ENTITLEMENT,
-} from '../../../src/domain/entitlement';
 import {launchApp} from './launchApp';
 
 export const OFFLINE_MESSAGE = 'Connect to the internet to reach the store.';
-
-export const GATED_ENTITLEMENT = {
-  ...INITIAL_ENTITLEMENT,
-  freeSendsUsed: FREE_SEND_LIMIT,
-};
 
 /**
  * Launches the sample library with its free sends used up.

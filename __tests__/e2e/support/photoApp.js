@@ -107,7 +107,7 @@ export function isMarkColor(pixel, colorName) {
 }
 
 /** Sends the app to the background and back, calling `whileHidden` in between. */
-export async function leaveAndReturn(page, whileHidden) {
+export async function runInBackground(page, whileHidden) {
   const setVisibility = state =>
     page.evaluate(value => {
       const descriptor = {value, configurable: true};

@@ -1,6 +1,6 @@
-import {editJob} from '../../src/actions/jobs';
-import {setPhoto} from '../../src/domain/photos';
-import {createLibraryWithJob} from '../support/createTestLibrary';
+import {editJob} from '../../../src/actions/jobs';
+import {setPhoto} from '../../../src/domain/photos';
+import {createLibraryWithJob} from '../../support/createTestLibrary';
 
 export async function addFile({services, files}) {
   const sourcePath = `${services.fileSystem.cacheDirectory}/source.jpg`;
@@ -8,7 +8,7 @@ export async function addFile({services, files}) {
   return files.addFile(sourcePath, 'jpg');
 }
 
-export async function createLibraryWithPhoto() {
+export async function createLibraryWithPhotoFile() {
   const library = await createLibraryWithJob();
   const uri = await addFile(library);
   const target = {pairId: library.getJob().photoPairs[0].id, slot: 'before'};

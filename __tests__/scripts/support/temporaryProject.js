@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-import {PATHS, ROOT_DIRECTORY, readText} from '../../scripts/projectFiles';
+import {PATHS, ROOT_DIRECTORY, readText} from '../../../scripts/projectFiles';
 
 const NATIVE_PROJECT_PATHS = [
   'app.json',

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import {MAX_LENGTH} from '../../src/domain/limits';
-import {ISSUE_TYPES} from '../../src/domain/schemas';
+import {MAX_LENGTH} from '../../../src/domain/limits';
+import {ISSUE_TYPES} from '../../../src/domain/schemas';
 
 export const FRAGMENTS = [
   'The floor was mopped twice. ',
