@@ -123,20 +123,37 @@ describe('checklist', () => {
     );
   });
 
-  test('adds, edits and deletes items', async () => {
+  const listTexts = job => getChecklist(job).map(({text}) => text);
+
+  test('adds an item', async () => {
     const {job, press, submitText, readJob} = await openRoom(LIVING_ROOM);
-    const [deletedText, ...keptTexts] = getChecklist(job).map(({text}) => text);
 
     await press('Add item');
     await submitText('Dust lamp');
-    await press('Actions for Dust lamp', 'Edit item');
+
+    expect(listTexts(await readJob())).toEqual([
+      ...listTexts(job),
+      'Dust lamp',
+    ]);
+  });
+
+  test('edits an item', async () => {
+    const {job, press, submitText, readJob} = await openRoom(LIVING_ROOM);
+    const [editedText, ...otherTexts] = listTexts(job);
+
+    await press(`Actions for ${editedText}`, 'Edit item');
     await submitText('Dust lamps');
+
+    expect(listTexts(await readJob())).toEqual(['Dust lamps', ...otherTexts]);
+  });
+
+  test('deletes an item', async () => {
+    const {job, press, readJob} = await openRoom(LIVING_ROOM);
+    const [deletedText, ...keptTexts] = listTexts(job);
+
     await press(`Actions for ${deletedText}`, 'Delete item');
 
-    expect(getChecklist(await readJob()).map(({text}) => text)).toEqual([
-      ...keptTexts,
-      'Dust lamps',
-    ]);
+    expect(listTexts(await readJob())).toEqual(keptTexts);
   });
 });
 
