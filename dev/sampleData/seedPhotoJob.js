@@ -1,5 +1,5 @@
 import path from 'node:path';
-import {STORED_PHOTO} from '../../src/domain/limits';
+import {MAX_COUNT_PER_JOB, STORED_PHOTO} from '../../src/domain/limits';
 import {getOrderedPairs} from '../../src/domain/photoPairs';
 import {setPhoto} from '../../src/domain/photos';
 import {PHOTO_SLOTS} from '../../src/domain/schemas';
@@ -9,7 +9,6 @@ import {getSamplePhotoPath} from './sampleImages';
 import {buildSampleJob, getSampleRooms, ROOM_SCENES} from './sampleRecords';
 import {seedSampleLibrary} from './seedSampleLibrary';
 
-const MAX_ROOM_COUNT = 60;
 /** Each photo is cut at its own offset, since a PDF embeds equal images once. */
 const MAX_OFFSET = 32;
 const GRAIN_SIZE = 3;
@@ -61,7 +60,7 @@ async function createPhotoSource(sourcePath, {maxEdge, grainAmplitude}) {
 
 function listRooms(pairCount) {
   const sampleRooms = getSampleRooms();
-  const roomCount = Math.min(pairCount, MAX_ROOM_COUNT);
+  const roomCount = Math.min(pairCount, MAX_COUNT_PER_JOB.rooms);
   return Array.from({length: roomCount}, (_, index) => ({
     ...sampleRooms[index % sampleRooms.length],
     pairLabels: Array(Math.ceil((pairCount - index) / roomCount)).fill(''),

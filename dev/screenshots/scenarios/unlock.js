@@ -1,11 +1,11 @@
 import {addDays} from 'date-fns/addDays';
 import {STORE_TIMEOUT_MS} from '../../../src/actions/storeTimeout';
-import {FREE_SEND_LIMIT} from '../../../src/domain/entitlement';
+import {GATED_ENTITLEMENT} from '../../sampleData/sampleRecords';
 import {seedEmptyLibrary} from '../../sampleData/seedEmptyLibrary';
 import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
 
 const SLOW_STORE_MS = STORE_TIMEOUT_MS + 1000;
-const GATED = {freeSendsUsed: FREE_SEND_LIMIT};
+
 const TRIAL = {legacyTrialEndsAt: addDays(new Date(), 5).toISOString()};
 
 const delayOperation =
@@ -16,12 +16,12 @@ const selectOutcome =
   outcome =>
   ({billing}) =>
     billing.setOutcome(outcome);
-const goOffline = ({billing}) => billing.setOnline(false);
+const setBillingOffline = ({billing}) => billing.setOnline(false);
 
 /** `configure` sets up the fakes; `press` names a button; `text` is awaited last. */
 const defineScenario =
   routeName =>
-  ([name, {entitlement = GATED, configure, press, text}]) => ({
+  ([name, {entitlement = GATED_ENTITLEMENT, configure, press, text}]) => ({
     name,
     async seed(services) {
       const {saveRecords} = await seedEmptyLibrary(services);
@@ -50,7 +50,10 @@ const UNLOCK_STATES = {
     configure: delayOperation('getProduct'),
     text: 'Getting the price',
   },
-  'unlock-offline': {configure: goOffline, text: 'Connect to the internet'},
+  'unlock-offline': {
+    configure: setBillingOffline,
+    text: 'Connect to the internet',
+  },
   'unlock-timeout': {
     configure: delayOperation('restore'),
     press: 'Restore purchases',
@@ -89,7 +92,7 @@ const UNLOCK_STATES = {
 const SETTINGS_STATES = {
   'settings-purchase-trial': {entitlement: TRIAL, text: 'Bought on another'},
   'settings-purchase-offline': {
-    configure: goOffline,
+    configure: setBillingOffline,
     press: 'Restore purchases',
     text: 'Connect to the internet',
   },
@@ -107,7 +110,7 @@ export const scenarios = [
     name: 'unlock-returned-to-report',
     async seed(services) {
       const seeded = await seedSampleLibrary(services);
-      await seeded.saveRecords({entitlement: GATED});
+      await seeded.saveRecords({entitlement: GATED_ENTITLEMENT});
       services.billing.setOutcome('purchased');
       return seeded;
     },
