@@ -5,18 +5,33 @@ import {AppText} from './AppText';
 import {Illustration} from './Illustration';
 import {useLayout} from './useLayout';
 
+/** Below this window height, a full-size illustration pushes the message out of view. */
+const MIN_REGULAR_HEIGHT = 640;
+
+function getSizeClass({isWide, height}) {
+  if (height < MIN_REGULAR_HEIGHT) {
+    return {illustrationScale: 0.7, titleVariant: 'title', maxWidth: 360};
+  }
+  return isWide
+    ? {illustrationScale: 1.5, titleVariant: 'display', maxWidth: 520}
+    : {illustrationScale: 1, titleVariant: 'title', maxWidth: 360};
+}
+
 /**
  * Explains an empty or failed screen. Place it in a scrolling container.
  * @param props.children Actions, when the screen's `ActionPanel` has none.
  */
 export function EmptyState({icon, tone, title, message, children}) {
-  const {isShort, hasLargeText} = useLayout();
+  const layout = useLayout();
+  const {illustrationScale, titleVariant, maxWidth} = getSizeClass(layout);
   return (
-    <View style={styles.container}>
-      {!isShort && !hasLargeText && <Illustration icon={icon} tone={tone} />}
+    <View style={[styles.container, {maxWidth}]}>
+      {!layout.isShort && !layout.hasLargeText && (
+        <Illustration icon={icon} tone={tone} scale={illustrationScale} />
+      )}
       <AppText
         role="heading"
-        variant="title"
+        variant={titleVariant}
         color="textStrong"
         align="center"
         style={styles.title}>
@@ -37,7 +52,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     width: '100%',
-    maxWidth: 360,
     padding: spacing.lg,
   },
   title: {marginTop: spacing.md},

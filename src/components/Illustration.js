@@ -6,15 +6,19 @@ import {Icon} from './Icon';
 
 const WIDTH = 208;
 const HEIGHT = 160;
+const ICON = {left: 107, top: 50, size: 40};
 const SPARKLE_PATH =
   'M0-10C1.2-3.6 3.6-1.2 10 0 3.6 1.2 1.2 3.6 0 10-1.2 3.6-3.6 1.2-10 0-3.6-1.2-1.2-3.6 0-10Z';
 
 /** Two photo prints with `icon` on the front one. */
-export function Illustration({icon, tone = 'accent'}) {
+export function Illustration({icon, tone = 'accent', scale = 1}) {
   const {color, background} = tones[tone];
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg width={WIDTH} height={HEIGHT}>
+      <Svg
+        width={WIDTH * scale}
+        height={HEIGHT * scale}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Circle
           cx={104}
           cy={80}
@@ -96,19 +100,20 @@ export function Illustration({icon, tone = 'accent'}) {
           fill={colors.controlBorder}
         />
       </Svg>
-      <View style={styles.icon}>
-        <Icon icon={icon} color={color} size={40} strokeWidth={1.75} />
+      <View
+        style={[styles.icon, {left: ICON.left * scale, top: ICON.top * scale}]}>
+        <Icon
+          icon={icon}
+          color={color}
+          size={ICON.size * scale}
+          strokeWidth={1.75}
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {width: WIDTH, height: HEIGHT, alignSelf: 'center'},
-  icon: {
-    position: 'absolute',
-    left: 107,
-    top: 50,
-    transform: [{rotate: '6deg'}],
-  },
+  frame: {alignSelf: 'center'},
+  icon: {position: 'absolute', transform: [{rotate: '6deg'}]},
 });
