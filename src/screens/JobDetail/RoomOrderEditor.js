@@ -33,7 +33,8 @@ export function RoomOrderEditor({job, onDone}) {
   const renderRoom = (room, {handle}) => (
     <ListRow
       title={room.name}
-      leading={
+      leading={handle}
+      trailing={
         <IconButton
           icon={Ellipsis}
           color="textMuted"
@@ -43,7 +44,6 @@ export function RoomOrderEditor({job, onDone}) {
           }
         />
       }
-      trailing={handle}
       style={styles.row}
     />
   );
@@ -77,5 +77,5 @@ export function RoomOrderEditor({job, onDone}) {
 }
 
 const styles = StyleSheet.create({
-  row: {gap: spacing.xs, padding: spacing.xs},
+  row: {gap: 0, paddingHorizontal: 0, paddingVertical: spacing.xs},
 });
