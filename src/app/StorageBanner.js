@@ -65,5 +65,9 @@ export function StorageBanner({children}) {
 }
 
 const styles = StyleSheet.create({
-  frame: {...readableColumn, padding: spacing.sm},
+  frame: {
+    ...readableColumn,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

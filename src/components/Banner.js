@@ -50,7 +50,10 @@ export function Banner({
         {action && (
           <Touchable
             onPress={() => action.onPress()}
-            style={[styles.action, !hasLargeText && styles.inlineAction]}>
+            style={[
+              styles.action,
+              hasLargeText ? styles.stackedAction : styles.inlineAction,
+            ]}>
             <AppText
               variant="label"
               color={color}
@@ -87,6 +90,7 @@ const styles = StyleSheet.create({
   message: {paddingVertical: spacing.md},
   inlineMessage: {flex: 1, minWidth: 0},
   action: {justifyContent: 'center'},
+  stackedAction: {marginTop: -spacing.sm, marginBottom: spacing.sm},
   inlineAction: {maxWidth: '45%'},
   dismiss: {marginHorizontal: -spacing.md},
 });

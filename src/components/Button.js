@@ -4,6 +4,7 @@ import {colors, radius, sizes, spacing} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
+import {useLayout} from './useLayout';
 import {usePendingPress} from './usePendingPress';
 
 const VARIANTS = {
@@ -17,6 +18,7 @@ const VARIANTS = {
 
 /**
  * While a promise returned by `onPress` is pending, further presses are ignored.
+ * In large text a compact button omits `icon`, which leaves its label more width.
  * @param {keyof typeof VARIANTS} props.variant
  * @param {boolean} props.isCompact 48 high instead of 56.
  * @param {boolean} props.isLoading Shows a spinner and ignores presses.
@@ -34,6 +36,7 @@ export function Button({
 }) {
   const {color, backgroundColor} = VARIANTS[variant];
   const {handlePress, isPending} = usePendingPress(onPress);
+  const {hasLargeText} = useLayout();
   return (
     <Touchable
       aria-busy={isLoading || isPending}
@@ -48,7 +51,8 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && (
+        icon &&
+        !(isCompact && hasLargeText) && (
           <Icon icon={icon} color={color} size={isCompact ? 18 : sizes.icon} />
         )
       )}

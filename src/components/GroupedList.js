@@ -89,6 +89,6 @@ export function GroupedList({
 
 const styles = StyleSheet.create({
   header: {paddingBottom: spacing.md},
-  row: {flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.sm},
+  row: {flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.sm},
   cell: {flex: 1, minWidth: 0},
 });

@@ -7,6 +7,7 @@ import {colors, fonts, radius, sizes, spacing, typography} from '../theme';
 import {AppText} from './AppText';
 import {FieldRevealContext} from './FormScrollView';
 import {Icon} from './Icon';
+import {useLayout} from './useLayout';
 
 const UNCORRECTED = {autoCapitalize: 'none', autoCorrect: false};
 
@@ -42,6 +43,7 @@ export function TextField({
   ...inputProps
 }) {
   const {t} = useTranslation();
+  const {hasLargeText} = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const frameRef = useRef(null);
   const fieldReveal = useContext(FieldRevealContext);
@@ -91,6 +93,7 @@ export function TextField({
         style={[
           styles.input,
           inputProps.multiline && styles.multilineInput,
+          inputProps.multiline && hasLargeText && styles.largeMultilineInput,
           isFocused && styles.focusedInput,
           Boolean(errorMessage) && styles.invalidInput,
         ]}
@@ -128,6 +131,7 @@ const styles = StyleSheet.create({
     fontSize: typography.body.fontSize,
   },
   multilineInput: {minHeight: 104, maxHeight: 200, textAlignVertical: 'top'},
+  largeMultilineInput: {minHeight: 150},
   focusedInput: {borderColor: colors.accent},
   invalidInput: {borderColor: colors.dangerText},
 });
