@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  title: {flexGrow: 1, flexShrink: 1},
+  title: {flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm},
   action: {flexShrink: 1, justifyContent: 'flex-end', paddingHorizontal: 0},
 });

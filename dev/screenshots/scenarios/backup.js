@@ -14,6 +14,12 @@ const FLAGS_OFFSET = 8;
 const seedTwelveJobs = services =>
   seedLargeLibrary(services, {jobCount: 12, clientCount: 5});
 
+async function seedFilesWithoutRecords(services) {
+  const {keyValueStorage} = services;
+  await seedSampleLibrary(services);
+  await keyValueStorage.removeMany(await keyValueStorage.getAllKeys());
+}
+
 async function startExport({page, navigate}, expectedText) {
   await navigate('Backup', {operation: 'export'});
   await page.getByText(expectedText).waitFor();
@@ -210,13 +216,13 @@ export const scenarios = [
   })),
   {
     name: 'backup-recovery',
-    async seed(services) {
-      await seedSampleLibrary(services);
-      await services.keyValueStorage.removeMany(
-        await services.keyValueStorage.getAllKeys(),
-      );
-    },
+    seed: seedFilesWithoutRecords,
     run: ({page}) => page.getByText('Import backup').waitFor(),
+  },
+  {
+    name: 'backup-recovery-start-empty',
+    seed: seedFilesWithoutRecords,
+    run: ({page}) => pressButton(page, 'Start without them'),
   },
   {
     name: 'backup-recovery-confirm',

@@ -4,7 +4,15 @@ import {
 } from '../../automation/renderError';
 import {seedEmptyLibrary} from '../../sampleData/seedEmptyLibrary';
 
+const SLOW_READ_MS = 20000;
+
 export const scenarios = [
+  {
+    name: 'launch-loading',
+    seed: ({faults}) =>
+      faults.setDelay('keyValueStorage.getAllKeys', SLOW_READ_MS),
+    run: ({page}) => page.getByText('Loading').waitFor(),
+  },
   {
     name: 'launch-unreadable-record',
     async seed(services) {

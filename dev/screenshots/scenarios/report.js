@@ -42,6 +42,15 @@ const previewScenarios = [
     seed: seedSentReport,
     run: app => openPreview(app, 'sent'),
   },
+  {
+    name: 'report-preview-format',
+    // Only large text moves the format controls behind a button.
+    textScale: 2,
+    async run(app) {
+      await openPreview(app, 'ready');
+      await pressButton(app.page, 'Paper size and layout');
+    },
+  },
   {name: 'report-preview-missing', run: openPreview},
   {
     name: 'report-preview-missing-menu',
