@@ -2,7 +2,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {ActionPanel} from '../../components/ActionPanel';
 import {useLayout} from '../../components/useLayout';
-import {spacing} from '../../theme';
+import {colors, radius, spacing} from '../../theme';
 
 const SIDEBAR_WIDTH = 400;
 
@@ -13,7 +13,10 @@ export function PreviewLayout({controls, pages, actions}) {
   const controlList = (
     <ScrollView
       style={hasSidebar ? styles.fill : styles.topControls}
-      contentContainerStyle={styles.controls}>
+      contentContainerStyle={[
+        styles.controls,
+        hasSidebar && styles.sidebarControls,
+      ]}>
       {controls}
     </ScrollView>
   );
@@ -40,7 +43,15 @@ export function PreviewLayout({controls, pages, actions}) {
 const styles = StyleSheet.create({
   fill: {flex: 1},
   row: {flexDirection: 'row'},
-  sidebar: {width: SIDEBAR_WIDTH},
+  sidebar: {
+    width: SIDEBAR_WIDTH,
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+  },
+  sidebarControls: {paddingVertical: spacing.lg},
   topControls: {flexGrow: 0, maxHeight: '55%', marginBottom: spacing.sm},
   controls: {
     gap: spacing.sm,
