@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {ActionPanel} from '../../components/ActionPanel';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {GroupedList} from '../../components/GroupedList';
@@ -56,11 +57,15 @@ export function ReportHistoryScreen({navigation, route}) {
   function renderContent() {
     if (reports.length === 0) {
       return (
-        <ScreenScrollView>
-          <EmptyState
-            icon={FileCheck}
-            title={t('reportHistory.empty.title')}
-            message={t('reportHistory.empty.message')}>
+        <>
+          <ScreenScrollView>
+            <EmptyState
+              icon={FileCheck}
+              title={t('reportHistory.empty.title')}
+              message={t('reportHistory.empty.message')}
+            />
+          </ScreenScrollView>
+          <ActionPanel>
             <Button
               label={t(`reportHistory.empty.${job ? 'preview' : 'home'}`)}
               onPress={() =>
@@ -69,8 +74,8 @@ export function ReportHistoryScreen({navigation, route}) {
                   : navigation.popToTop()
               }
             />
-          </EmptyState>
-        </ScreenScrollView>
+          </ActionPanel>
+        </>
       );
     }
     if (results.length === 0) {
