@@ -7,11 +7,13 @@ import ToastManager, {Toast} from 'toastify-react-native';
 import {readableColumn, shadows, spacing} from '../theme';
 import {getUserMessage} from '../utils/UserError';
 import {Banner} from './Banner';
+import {useLayout} from './useLayout';
 
 const BRIEF_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 /** Keeps the toast below the header, whose buttons must stay reachable. */
 const HEADER_HEIGHT = 56;
+const LARGE_TEXT_HEADER_HEIGHT = 68;
 
 /** Whether the latest toast has an action. */
 let hasAction = false;
@@ -47,11 +49,13 @@ const RENDERERS = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const {hasLargeText} = useLayout();
+  const headerHeight = hasLargeText ? LARGE_TEXT_HEADER_HEIGHT : HEADER_HEIGHT;
   return (
     <ToastManager
       config={RENDERERS}
       position="top"
-      topOffset={insets.top + HEADER_HEIGHT}
+      topOffset={insets.top + headerHeight}
       showProgressBar={false}
       useModal={false}
     />

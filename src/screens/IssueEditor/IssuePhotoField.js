@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   photo: {
-    aspectRatio: 3 / 2,
+    aspectRatio: 4 / 3,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
