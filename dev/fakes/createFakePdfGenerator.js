@@ -3,14 +3,17 @@ import {Access} from './faultInjector';
 
 const POINTS_PER_INCH = 72;
 
-async function printHtml({html, width, height}) {
+/** Prints `html`, or the HTML file at `fileUrl`, and resolves to the bytes of the PDF. */
+export async function printHtml({html, fileUrl, width, height}) {
   const browser = await launchChromium();
   try {
     const page = await browser.newPage({
       javaScriptEnabled: false,
       offline: true,
     });
-    await page.setContent(html, {timeout: 0});
+    await (fileUrl
+      ? page.goto(fileUrl, {timeout: 0})
+      : page.setContent(html, {timeout: 0}));
     return await page.pdf({
       width: `${width / POINTS_PER_INCH}in`,
       height: `${height / POINTS_PER_INCH}in`,
