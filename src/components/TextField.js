@@ -30,6 +30,7 @@ const INPUT_KINDS = {
  * It never truncates: a text that is too long gets an error from its schema.
  * @param {keyof typeof INPUT_KINDS} props.kind
  * @param {boolean} props.isLabelHidden Keeps `label` for screen readers only.
+ * @param props.trailing A control beside the input, stretched to its height.
  */
 export function TextField({
   label,
@@ -37,6 +38,7 @@ export function TextField({
   errorMessage,
   isOptional,
   isLabelHidden,
+  trailing,
   onFocus,
   onBlur,
   style,
@@ -74,32 +76,35 @@ export function TextField({
           )}
         </View>
       )}
-      <TextInput
-        aria-label={label}
-        // iOS has no live regions, so the error is also read with the field.
-        accessibilityHint={errorMessage || undefined}
-        keyboardAppearance="dark"
-        maxFontSizeMultiplier={sizes.maxFontScale}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
-        onFocus={event => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={event => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multilineInput,
-          inputProps.multiline && hasLargeText && styles.largeMultilineInput,
-          isFocused && styles.focusedInput,
-          Boolean(errorMessage) && styles.invalidInput,
-        ]}
-        {...INPUT_KINDS[kind]}
-        {...inputProps}
-      />
+      <View style={styles.inputRow}>
+        <TextInput
+          aria-label={label}
+          // iOS has no live regions, so the error is also read with the field.
+          accessibilityHint={errorMessage || undefined}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={sizes.maxFontScale}
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.accent}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            inputProps.multiline && hasLargeText && styles.largeMultilineInput,
+            isFocused && styles.focusedInput,
+            Boolean(errorMessage) && styles.invalidInput,
+          ]}
+          {...INPUT_KINDS[kind]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
       {Boolean(errorMessage) && (
         <View role="alert" aria-live="polite" style={styles.labelRow}>
           <Icon icon={CircleAlert} color="dangerText" size={16} />
@@ -116,7 +121,10 @@ const styles = StyleSheet.create({
   field: {gap: 6},
   labelRow: {flexDirection: 'row', alignItems: 'center', gap: 6},
   rowText: {flex: 1},
+  inputRow: {flexDirection: 'row', gap: spacing.sm},
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: 52,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,

@@ -1,15 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {IconButton} from '../IconButton';
 import {TextField} from '../TextField';
 import {useDiscardGuard} from '../useDiscardGuard';
-import {colors, radius, spacing} from '../../theme';
+import {colors, radius} from '../../theme';
 import {getUserMessage} from '../../utils/UserError';
 
-const FIELD_HEIGHT = 52;
+const BUTTON_WIDTH = 52;
 
 /**
  * Adds one item after another while the keyboard stays open.
@@ -42,38 +42,34 @@ export function NewItemField({label, onAdd}) {
   }
 
   return (
-    <View style={styles.row}>
-      <TextField
-        ref={inputRef}
-        label={label}
-        isLabelHidden
-        placeholder={label}
-        value={text}
-        onChangeText={changeText}
-        errorMessage={error && getUserMessage(error)}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        onSubmitEditing={hasText ? submitText : () => inputRef.current.blur()}
-        style={styles.field}
-      />
-      <IconButton
-        icon={Plus}
-        label={t('common.add')}
-        color="onAccent"
-        onPress={submitText}
-        style={styles.button}
-      />
-    </View>
+    <TextField
+      ref={inputRef}
+      label={label}
+      isLabelHidden
+      placeholder={label}
+      value={text}
+      onChangeText={changeText}
+      errorMessage={error && getUserMessage(error)}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      onSubmitEditing={hasText ? submitText : () => inputRef.current.blur()}
+      trailing={
+        <IconButton
+          icon={Plus}
+          label={t('common.add')}
+          color="onAccent"
+          onPress={submitText}
+          style={styles.button}
+        />
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
-  field: {flex: 1, minWidth: 0},
   button: {
-    width: FIELD_HEIGHT,
-    height: FIELD_HEIGHT,
+    width: BUTTON_WIDTH,
     borderRadius: radius.card,
     backgroundColor: colors.accent,
   },

@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
   content: {justifyContent: 'center', paddingBottom: spacing.lg},
   benefits: {gap: spacing.md, paddingTop: spacing.xs},
   compactBenefits: {gap: spacing.sm, paddingTop: 0},
-  benefit: {flexDirection: 'row', gap: spacing.md},
+  benefit: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   benefitText: {flex: 1},
 });

@@ -15,7 +15,7 @@ import {CoverPage, RoomsPage} from './pages';
 import {SPARKLE_PATH} from './PhotoPair';
 
 /** Below this height the drawing is illegible and is left out. */
-const MIN_HEIGHT = 72;
+const MIN_HEIGHT = 56;
 
 function Seal() {
   return (
