@@ -130,7 +130,7 @@ export const scenarios = [
     'issue-editor-discard',
     seedDraft,
     openNewIssue,
-    type('Description', 'Cracked tile'),
+    typeText('Description', 'Cracked tile'),
     press('Close'),
   ],
   ['issue-editor-rooms', seedDraft, openNewIssue, press('Room:')],
