@@ -7,6 +7,8 @@ import {seedEmptyLibrary} from '../../sampleData/seedEmptyLibrary';
 import {seedLargeLibrary} from '../../sampleData/seedLargeLibrary';
 import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
 
+/** Writing or reading the whole sample library can exceed the default timeout on a loaded machine. */
+const ARCHIVE_TIMEOUT_MS = 90000;
 const FILE_DELAY_MS = 120;
 const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
 const FLAGS_OFFSET = 8;
@@ -22,7 +24,7 @@ async function seedFilesWithoutRecords(services) {
 
 async function startExport({page, navigate}, expectedText) {
   await navigate('Backup', {operation: 'export'});
-  await page.getByText(expectedText).waitFor();
+  await page.getByText(expectedText).waitFor({timeout: ARCHIVE_TIMEOUT_MS});
 }
 
 /** Queues the sample backup, as `changeArchive` returns it, in the document picker. */
@@ -42,7 +44,7 @@ async function startImport(
 ) {
   await queueBackup(services, changeArchive);
   await navigate('Backup', {operation: 'import'});
-  await page.getByText(expectedText).waitFor();
+  await page.getByText(expectedText).waitFor({timeout: ARCHIVE_TIMEOUT_MS});
 }
 
 const changeData = getChanges => bytes => {
