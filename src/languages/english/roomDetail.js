@@ -61,7 +61,6 @@ export const roomDetail = {
       'No common notes yet. Write a note, then save it here to use it again.',
     uncategorized: 'Other',
     saveAsCommon: 'Save as a common note',
-    category: 'Category',
     savedAsCommon: 'Saved to your common notes.',
   },
 };

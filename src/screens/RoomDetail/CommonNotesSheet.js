@@ -2,17 +2,15 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 
-import {saveCommonNote} from '../../actions/templates';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {BottomSheet} from '../../components/sheets/BottomSheet';
-import {useSheets} from '../../components/sheets/useSheets';
 import {showToast} from '../../components/toast';
-import {commonNoteSchema} from '../../domain/schemas';
+import {useCommonNoteForm} from '../../hooks/useCommonNoteForm';
 import {selectCommonNoteGroups} from '../../store/templateSelectors';
 import {spacing} from '../../theme';
 
@@ -38,8 +36,7 @@ function NoteGroup({category, notes, onSelect}) {
 /** Closes with the text of the chosen note. Offers to add `roomNote` unless it is one of them. */
 export function CommonNotesSheet({roomNote, onClose}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const {openForm} = useSheets();
+  const openNoteForm = useCommonNoteForm();
   const groups = useSelector(selectCommonNoteGroups);
   const canSaveRoomNote =
     roomNote !== '' &&
@@ -47,20 +44,7 @@ export function CommonNotesSheet({roomNote, onClose}) {
 
   async function saveRoomNote() {
     onClose();
-    const noteId = await openForm({
-      title: t('roomDetail.note.saveAsCommon'),
-      fields: [
-        {name: 'text', label: t('roomDetail.note.title'), multiline: true},
-        {
-          name: 'category',
-          label: t('roomDetail.note.category'),
-          isOptional: true,
-        },
-      ],
-      schema: commonNoteSchema,
-      initialValues: {text: roomNote},
-      onSubmit: values => dispatch(saveCommonNote(values)),
-    });
+    const noteId = await openNoteForm({text: roomNote});
     if (noteId) {
       showToast(t('roomDetail.note.savedAsCommon'));
     }

@@ -2,9 +2,9 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 
-import {deleteCommonNote, saveCommonNote} from '../../actions/templates';
+import {deleteCommonNote} from '../../actions/templates';
 import {ActionPanel} from '../../components/ActionPanel';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
@@ -12,43 +12,17 @@ import {EmptyState} from '../../components/EmptyState';
 import {GroupedList} from '../../components/GroupedList';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {useSheets} from '../../components/sheets/useSheets';
-import {commonNoteSchema} from '../../domain/schemas';
+import {useCommonNoteForm} from '../../hooks/useCommonNoteForm';
 import {useRunAction} from '../../hooks/useRunAction';
-import {
-  selectCommonNoteGroups,
-  selectNoteCategories,
-} from '../../store/templateSelectors';
+import {selectCommonNoteGroups} from '../../store/templateSelectors';
 import {ActionCard} from './ActionCard';
 
 export function CommonNoteList() {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const runAction = useRunAction();
-  const {confirm, openForm} = useSheets();
+  const {confirm} = useSheets();
   const noteGroups = useSelector(selectCommonNoteGroups);
-  const categories = useSelector(selectNoteCategories);
-
-  const openNoteForm = note =>
-    openForm({
-      title: t(note ? 'commonNotes.edit' : 'commonNotes.create'),
-      schema: commonNoteSchema,
-      initialValues: note,
-      fields: [
-        {
-          name: 'text',
-          label: t('commonNotes.text'),
-          placeholder: t('commonNotes.textPlaceholder'),
-          multiline: true,
-        },
-        {
-          name: 'category',
-          label: t('commonNotes.category'),
-          isOptional: true,
-          suggestions: categories,
-        },
-      ],
-      onSubmit: values => dispatch(saveCommonNote({id: note?.id, ...values})),
-    });
+  const openNoteForm = useCommonNoteForm();
 
   async function deleteNote({id, text}) {
     const isConfirmed = await confirm({
