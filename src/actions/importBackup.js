@@ -17,9 +17,9 @@ import {
 import {isDiskFullError} from '../utils/UserError';
 import {createProgressReporter} from './backupProgress';
 
-async function copyDocument(document, path) {
+async function copyDocument(pickedDocument, path) {
   try {
-    await document.copyTo(path);
+    await pickedDocument.copyTo(path);
   } catch (error) {
     // The picker gives no size, so a lack of space for its copy shows only here.
     throw isDiskFullError(error)
@@ -37,12 +37,12 @@ async function copyDocument(document, path) {
  * @param {import('./backupProgress').TaskOptions} [taskOptions]
  * @returns See `readBackup`.
  */
-export async function openBackup({fileSystem}, document, taskOptions) {
+export async function openBackup({fileSystem}, pickedDocument, taskOptions) {
   const reportProgress = createProgressReporter(taskOptions);
   const directory = await createTemporaryDirectory(fileSystem);
   const path = `${directory}/backup.zip`;
   try {
-    await copyDocument(document, path);
+    await copyDocument(pickedDocument, path);
     const backup = await readBackup(fileSystem, path, reportProgress);
     await assertFreeSpace(fileSystem, backup.requiredBytes);
     reportProgress(1);

@@ -102,6 +102,6 @@ export function renderReport(
     markup`<title>${getReportMessage(content).subject}</title>`,
     markup`<style>${trustMarkup(getStyleSheet({paper, isPreview}))}</style>`,
   ];
-  const document = markup`<!DOCTYPE html><html lang="${t('report.languageTag')}"><head>${head}</head><body>${body}</body></html>`;
-  return {html: toHtml(document), pageCount};
+  const htmlDocument = markup`<!DOCTYPE html><html lang="${t('report.languageTag')}"><head>${head}</head><body>${body}</body></html>`;
+  return {html: toHtml(htmlDocument), pageCount};
 }

@@ -49,13 +49,13 @@ export function useImportFlow({
   }
 
   return async function runImportFlow() {
-    const document = await services.documentPicker.pickDocument();
+    const pickedDocument = await services.documentPicker.pickDocument();
     const backup =
-      document &&
+      pickedDocument &&
       (await runTask('checking', taskOptions =>
         // The native copy cannot be cancelled; `openBackup` cleans up once it ends.
         rejectOnCancel(
-          openBackup(services, document, taskOptions),
+          openBackup(services, pickedDocument, taskOptions),
           taskOptions.signal,
         ),
       ));
