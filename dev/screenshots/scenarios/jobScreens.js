@@ -113,6 +113,20 @@ export const scenarios = [
   ['room-detail-replace', seedDraft, openRoom(0), press('Replace After photo')],
   ['room-detail-item-menu', seedDraft, openRoom(0), press('Actions for')],
   ['room-detail-pair-menu', seedDraft, openRoom(0), press('Pair actions')],
+  [
+    'room-detail-pair-delete',
+    seedDraft,
+    openRoom(0),
+    press('Pair actions'),
+    press('Delete pair'),
+  ],
+  [
+    'room-detail-rename',
+    seedDraft,
+    openRoom(0),
+    openMenu,
+    press('Rename room'),
+  ],
   ['room-detail-common-notes', seedDraft, openRoom(0), press('Common notes')],
   [
     'room-detail-note-error',

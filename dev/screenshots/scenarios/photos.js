@@ -11,6 +11,7 @@ import {getSampleRooms} from '../../sampleData/sampleRecords';
 import {seedSampleLibrary} from '../../sampleData/seedSampleLibrary';
 
 const SLOW_RESIZE_MS = 3000;
+const SLOW_READ_MS = 20000;
 const HALLWAY_INDEX = 5;
 const CLEAN_LIVING_ROOM_SCENE_INDEX = 9;
 
@@ -117,7 +118,14 @@ const cameraScenarios = [
   ...scenario,
 }));
 
+const openSlowPhoto = routeName => app => {
+  app.services.faults.setDelay('imageProcessor.getImageSize', SLOW_READ_MS);
+  return app.navigate(routeName, getPhotoParams(app));
+};
+
 const photoScenarios = [
+  {name: 'annotate-loading', run: openSlowPhoto('Annotate')},
+  {name: 'photo-viewer-loading', run: openSlowPhoto('PhotoViewer')},
   {
     name: 'annotate-empty',
     run: app => openAnnotate(app, getPhotoParams(app, 0)),

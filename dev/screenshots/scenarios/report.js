@@ -153,6 +153,15 @@ const historyScenarios = [
     run: ({navigate}) => navigate('ReportHistory'),
   },
   {name: 'report-viewer-long-text', seed: seedLongTextReport, run: openViewer},
+  {
+    name: 'report-viewer-loading',
+    seed: seedSentReport,
+    async run({services, navigate, readState}) {
+      const [reportId] = Object.keys((await readState()).reports);
+      services.faults.setDelay('fileSystem.exists', 20000);
+      await navigate('ReportViewer', {reportId});
+    },
+  },
   {name: 'report-viewer', seed: seedSentReport, run: openViewer},
   {
     name: 'report-viewer-delete',
