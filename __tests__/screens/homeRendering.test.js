@@ -15,11 +15,18 @@ jest.mock('../../src/components/JobCardPhotos', () => ({
   JobCardPhotos: jest.fn(() => null),
 }));
 
-const listRenderedJobIds = () =>
-  JobCardPhotos.mock.calls.map(([{job}]) => job.id);
+const waitForFrame = () =>
+  act(() => new Promise(resolve => requestAnimationFrame(resolve)));
+
+/** The list mounts its off-screen rows in the frames after its first render. */
+async function waitUntilRowsAreMounted() {
+  do {
+    JobCardPhotos.mockClear();
+    await waitForFrame();
+  } while (JobCardPhotos.mock.calls.length > 0);
+}
 
 async function renderLargeHome() {
-  JobCardPhotos.mockClear();
   const {store, jobs, navigate} = await renderScreens(
     {Home: HomeScreen, JobDetail: BlankScreen},
     {
@@ -27,37 +34,38 @@ async function renderLargeHome() {
         seedLargeLibrary(services, {jobCount: 2500, clientCount: 500}),
     },
   );
+  await waitUntilRowsAreMounted();
   const [{id: jobId, checklistItems}] = jobs;
   const change = {itemIds: [checklistItems[0].id], done: false};
 
-  /** Resolves to the jobs whose rows rendered again. The list mounts further rows in its own time. */
   async function toggleItem() {
-    const mountedJobIds = new Set(listRenderedJobIds());
     JobCardPhotos.mockClear();
     selectJobsNewestFirst.resetRecomputations();
     await act(() =>
       store.dispatch(editJob(jobId, job => setChecklistItemsDone(job, change))),
     );
-    return listRenderedJobIds().filter(id => mountedJobIds.has(id));
   }
 
   return {jobId, navigate, toggleItem};
 }
 
+const listRenderedJobIds = () =>
+  JobCardPhotos.mock.calls.map(([{job}]) => job.id);
+
 test('toggling an item renders the row of no other job', async () => {
   const {jobId, toggleItem} = await renderLargeHome();
 
-  const renderedJobIds = await toggleItem();
+  await toggleItem();
 
-  expect(new Set(renderedJobIds)).toEqual(new Set([jobId]));
+  expect(new Set(listRenderedJobIds())).toEqual(new Set([jobId]));
 });
 
 test('an edit neither sorts nor renders while Home is covered', async () => {
   const {navigate, toggleItem} = await renderLargeHome();
   await navigate('JobDetail');
 
-  const renderedJobIds = await toggleItem();
+  await toggleItem();
 
   expect(selectJobsNewestFirst.recomputations()).toBe(0);
-  expect(renderedJobIds).toEqual([]);
+  expect(listRenderedJobIds()).toEqual([]);
 });
